@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { countSchema, recordIdSchema } from './fields';
 
 export const MAX_LAPS_PER_SESSION = 5_000;
-const MAX_LAP_TIME_MS = 24 * 60 * 60 * 1000;
+export const MAX_LAP_TIME_MS = 24 * 60 * 60 * 1000 - 1;
 
 export const lapTimeMsSchema = z.int().min(1).max(MAX_LAP_TIME_MS);
 
@@ -12,6 +12,7 @@ export const lapSchema = z.object({
   source: z.enum(['csv', 'scan', 'manual']),
 });
 export type Lap = z.infer<typeof lapSchema>;
+export type LapTime = Pick<Lap, 'lapNumber' | 'timeMs'>;
 
 /** All laps of a session form one record, so that two devices' imports cannot interleave. */
 export const lapSetSchema = z.object({
