@@ -1,0 +1,21 @@
+import { randomBytes } from 'node:crypto';
+import { buildDatabaseUrl, runAdminQuery } from '../../dev/postgres';
+
+export interface TestDatabase {
+  name: string;
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** Creates an empty PostgreSQL database with a unique name. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const name = `crossweight_test_${randomBytes(6).toString('hex')}`;
+  await runAdminQuery(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  return {
+    name,
+    url: buildDatabaseUrl(name),
+    async drop() {
+      await runAdminQuery(`DROP DATABASE ${name} WITH (FORCE)`);
+    },
+  };
+}
