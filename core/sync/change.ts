@@ -1,0 +1,45 @@
+import type { RecordType } from '../records/recordTypes';
+
+export const MAX_CHANGES_PER_PUSH = 2_000;
+
+/** A record's fields without `id`, including those that only a newer app version knows. */
+export type RecordFields = Record<string, unknown>;
+
+export interface RecordKey {
+  type: RecordType;
+  id: string;
+}
+
+export interface KeyedRecord extends RecordKey {
+  data: RecordFields;
+}
+
+interface ChangeHeader extends RecordKey {
+  /** Milliseconds since 1970. The later change wins. */
+  editedAt: number;
+  /** `editedAt` of the pulled version that this edit started from. Absent for a new record. */
+  baseEditedAt?: number;
+}
+
+export type SaveChange = ChangeHeader & { data: RecordFields };
+export type DeleteChange = ChangeHeader & { deleted: true };
+export type Change = SaveChange | DeleteChange;
+
+export function isSaveChange(change: Change): change is SaveChange {
+  return 'data' in change;
+}
+
+/** A string that identifies a record in a `Map` or `Set`. */
+export function formatRecordKey({ type, id }: RecordKey): string {
+  return `${type}:${id}`;
+}
+
+export function groupByType<Item extends { type: RecordType }>(items: readonly Item[]): Map<RecordType, Item[]> {
+  const groups = new Map<RecordType, Item[]>();
+  for (const item of items) {
+    const group = groups.get(item.type);
+    if (group) group.push(item);
+    else groups.set(item.type, [item]);
+  }
+  return groups;
+}

@@ -1,0 +1,15 @@
+import type { Reader, Transaction } from './database';
+
+/** Returns `null` if there is no draft under `key`. */
+export async function loadDraft<Value = unknown>(reader: Reader, key: string): Promise<Value | null> {
+  const [row] = await reader.queryRows<{ value: string }>('SELECT value FROM drafts WHERE key = ?', [key]);
+  return row ? JSON.parse(row.value) : null;
+}
+
+export function saveDraft(transaction: Transaction, key: string, value: unknown): Promise<void> {
+  return transaction.execute('drafts', 'INSERT OR REPLACE INTO drafts (key, value) VALUES (?, ?)', [key, JSON.stringify(value)]);
+}
+
+export function deleteDraft(transaction: Transaction, key: string): Promise<void> {
+  return transaction.execute('drafts', 'DELETE FROM drafts WHERE key = ?', [key]);
+}

@@ -1,0 +1,36 @@
+import { groupByType, type KeyedRecord, type RecordKey } from '@crossweight/core/sync/change';
+import { replaceUnstorableCharacters } from '@crossweight/core/sync/json';
+import { convertRecordToRow, RECORD_TABLES } from '@crossweight/core/sync/recordTables';
+import type { Transaction } from './database';
+
+// Rows travel as one JSON parameter per table: a statement per row is about 25 times slower through expo-sqlite.
+
+export function serializeIds(keys: readonly { id: string }[]): string {
+  return JSON.stringify(keys.map((key) => key.id));
+}
+
+/** Serializes keys for `json_each`: `value ->> 0` is the type and `value ->> 1` the id. */
+export function serializeKeys(keys: readonly RecordKey[]): string {
+  return JSON.stringify(keys.map((key) => [key.type, key.id]));
+}
+
+export async function writeRecordRows(transaction: Transaction, records: readonly KeyedRecord[]): Promise<void> {
+  for (const [type, group] of groupByType(records)) {
+    const table = RECORD_TABLES[type];
+    const columnNames = ['id', 'extra', ...table.columns.map((column) => column.name)];
+    const rows = group.map(({ id, data }) => convertRecordToRow(type, id, data));
+    await transaction.execute(
+      table.name,
+      `INSERT OR REPLACE INTO ${table.name} (${columnNames.map((name) => `"${name}"`).join(', ')})
+       SELECT ${columnNames.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)`,
+      [replaceUnstorableCharacters(JSON.stringify(rows))],
+    );
+  }
+}
+
+export async function deleteRecordRows(transaction: Transaction, keys: readonly RecordKey[]): Promise<void> {
+  for (const [type, group] of groupByType(keys)) {
+    const { name } = RECORD_TABLES[type];
+    await transaction.execute(name, `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`, [serializeIds(group)]);
+  }
+}
