@@ -1,3 +1,5 @@
+import { summarizeLaps } from '@crossweight/core/laps/statistics';
+import type { Lap } from '@crossweight/core/records/lapSet';
 import { groupByType, type KeyedRecord, type RecordKey } from '@crossweight/core/sync/change';
 import { replaceUnstorableCharacters } from '@crossweight/core/sync/json';
 import { convertRecordToRow, RECORD_TABLES } from '@crossweight/core/sync/recordTables';
@@ -14,11 +16,18 @@ export function serializeKeys(keys: readonly RecordKey[]): string {
   return JSON.stringify(keys.map((key) => [key.type, key.id]));
 }
 
+function buildRow({ type, id, data }: KeyedRecord): Record<string, unknown> {
+  const row = convertRecordToRow(type, id, data);
+  if (type !== 'lapSet') return row;
+  const { bestLapMs, lapCount, totalMs } = summarizeLaps(data.laps as Lap[]);
+  return { ...row, best_lap_ms: bestLapMs, lap_count: lapCount, total_ms: totalMs };
+}
+
 export async function writeRecordRows(transaction: Transaction, records: readonly KeyedRecord[]): Promise<void> {
   for (const [type, group] of groupByType(records)) {
     const table = RECORD_TABLES[type];
-    const columnNames = ['id', 'extra', ...table.columns.map((column) => column.name)];
-    const rows = group.map(({ id, data }) => convertRecordToRow(type, id, data));
+    const rows = group.map(buildRow);
+    const columnNames = Object.keys(rows[0] ?? {});
     await transaction.execute(
       table.name,
       `INSERT OR REPLACE INTO ${table.name} (${columnNames.map((name) => `"${name}"`).join(', ')})
@@ -31,6 +40,8 @@ export async function writeRecordRows(transaction: Transaction, records: readonl
 export async function deleteRecordRows(transaction: Transaction, keys: readonly RecordKey[]): Promise<void> {
   for (const [type, group] of groupByType(keys)) {
     const { name } = RECORD_TABLES[type];
-    await transaction.execute(name, `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`, [serializeIds(group)]);
+    await transaction.execute(name, `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`, [
+      serializeIds(group),
+    ]);
   }
 }

@@ -47,8 +47,11 @@ CREATE TABLE feedbacks (
 );
 CREATE INDEX feedbacks_by_session ON feedbacks (session_id);
 
-CREATE TABLE lap_sets (id TEXT PRIMARY KEY, session_id TEXT, laps TEXT, extra TEXT);
-CREATE INDEX lap_sets_by_session ON lap_sets (session_id);
+-- best_lap_ms, lap_count and total_ms are derived from laps at every write.
+CREATE TABLE lap_sets (
+  id TEXT PRIMARY KEY, session_id TEXT, best_lap_ms INTEGER, lap_count INTEGER, total_ms INTEGER, laps TEXT, extra TEXT
+);
+CREATE INDEX lap_sets_by_session ON lap_sets (session_id, best_lap_ms, lap_count, total_ms);
 
 CREATE TABLE timing_uploads (
   id TEXT PRIMARY KEY, session_id TEXT, file_key TEXT, kind TEXT, status TEXT, error TEXT, extra TEXT
@@ -63,16 +66,21 @@ CREATE INDEX assist_requests_by_session ON assist_requests (session_id, created_
 CREATE INDEX assist_requests_by_setup ON assist_requests (setup_id, created_at);
 
 CREATE TABLE parts (
-  id TEXT PRIMARY KEY, vehicle_id TEXT, name TEXT, category TEXT, part_number TEXT, install_date TEXT,
-  used_laps INTEGER, life_laps INTEGER, vendor_note TEXT, extra TEXT
+  id TEXT PRIMARY KEY, vehicle_id TEXT, name TEXT, category TEXT, part_number TEXT, is_tire_set INTEGER,
+  install_date TEXT, used_laps INTEGER, used_hours REAL, used_race_days INTEGER, used_heat_cycles INTEGER,
+  life_laps INTEGER, life_hours REAL, life_race_days INTEGER, life_heat_cycles INTEGER, expiry_date TEXT,
+  vendor_note TEXT, install_prior_session_ids TEXT, past_installs TEXT, rebuilds TEXT, added_usage TEXT, extra TEXT
 );
 CREATE INDEX parts_by_vehicle ON parts (vehicle_id);
 
 CREATE TABLE schedule_events (
-  id TEXT PRIMARY KEY, title TEXT, type TEXT, date TEXT, weekend_id TEXT, reminder_minutes INTEGER, extra TEXT
+  id TEXT PRIMARY KEY, title TEXT, type TEXT, date TEXT, weekend_id TEXT, reminder_minutes INTEGER, track TEXT,
+  series_id TEXT, part_id TEXT, notes TEXT, extra TEXT
 );
 CREATE INDEX schedule_events_by_date ON schedule_events (date);
 CREATE INDEX schedule_events_by_weekend ON schedule_events (weekend_id);
+CREATE INDEX schedule_events_by_series ON schedule_events (series_id);
+CREATE INDEX schedule_events_by_part ON schedule_events (part_id);
 
 CREATE TABLE shares (
   id TEXT PRIMARY KEY, setup_id TEXT, code TEXT, created_at TEXT, revoked INTEGER, snapshot TEXT, extra TEXT
