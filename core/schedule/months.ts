@@ -1,0 +1,37 @@
+import dayjs from 'dayjs';
+
+// A month is `YYYY-MM`.
+
+export interface DateRange {
+  firstDate: string;
+  lastDate: string;
+}
+
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  return dayjs(month).add(monthCount, 'month').format('YYYY-MM');
+}
+
+export function getMonthRange(month: string): DateRange {
+  return { firstDate: `${month}-01`, lastDate: `${month}-${dayjs(month).daysInMonth()}` };
+}
+
+export function getSeasonRange(year: string): DateRange {
+  return { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` };
+}
+
+/** Rows of seven dates, Sunday first. `null` pads the days of the adjacent months. */
+export function buildMonthGrid(month: string): (string | null)[][] {
+  const firstDay = dayjs(month);
+  const weekCount = Math.ceil((firstDay.day() + firstDay.daysInMonth()) / 7);
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, weekday) => {
+      const dayOfMonth = weekIndex * 7 + weekday - firstDay.day() + 1;
+      const isInMonth = dayOfMonth >= 1 && dayOfMonth <= firstDay.daysInMonth();
+      return isInMonth ? `${month}-${String(dayOfMonth).padStart(2, '0')}` : null;
+    }),
+  );
+}

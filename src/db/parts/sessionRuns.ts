@@ -1,0 +1,73 @@
+import type { DaySession, SessionRun } from '@crossweight/core/parts/sessionRun';
+import { listSessionWindows, mergeSessionWindows } from '@crossweight/core/parts/sessionWindows';
+import type { Part } from '@crossweight/core/records/part';
+import type { Reader } from '../database';
+import { serializeIds } from '../recordRows';
+
+type RunTuple = [string, string, string, string | null, number | null, number | null, number | null];
+
+// `?1` is a JSON array of session windows. Two branches, because COALESCE(date, start_date) can use no index.
+// CROSS JOIN fixes the join order.
+const SELECT_ROWIDS_IN_WINDOWS = `
+  SELECT sessions.rowid FROM json_each(?1)
+  CROSS JOIN sessions ON sessions.date BETWEEN value ->> 'firstDate' AND value ->> 'lastDate'
+  CROSS JOIN weekends ON weekends.id = sessions.weekend_id AND weekends.vehicle_id = value ->> 'vehicleId'
+  UNION ALL
+  SELECT sessions.rowid FROM json_each(?1)
+  CROSS JOIN weekends ON weekends.vehicle_id = value ->> 'vehicleId'
+    AND weekends.start_date BETWEEN value ->> 'firstDate' AND value ->> 'lastDate'
+  CROSS JOIN sessions ON sessions.weekend_id = weekends.id AND +sessions.date IS NULL`;
+
+const FROM_SESSIONS = `
+  FROM sessions
+  CROSS JOIN weekends ON weekends.id = sessions.weekend_id
+  LEFT JOIN lap_sets ON lap_sets.session_id = sessions.id`;
+
+// One JSON value crosses from SQLite to JavaScript much faster than thousands of rows.
+const SELECT_RUNS = `
+  SELECT json_group_array(json_array(
+    sessions.id, vehicle_id, COALESCE(date, start_date), tire_set_id, laps_run, lap_count, total_ms
+  )) AS runs ${FROM_SESSIONS}
+  WHERE sessions.rowid IN (
+    ${SELECT_ROWIDS_IN_WINDOWS}
+    UNION ALL
+    SELECT rowid FROM sessions WHERE tire_set_id IN (SELECT value FROM json_each(?2))
+  )`;
+
+/** The sessions that can count toward `parts`, from the service period that `getFirstPeriodIndex` returns. */
+export async function listSessionRuns(
+  reader: Reader,
+  parts: readonly Part[],
+  getFirstPeriodIndex = (part: Part) => part.rebuilds.length,
+): Promise<SessionRun[]> {
+  if (parts.length === 0) return [];
+  const windows = mergeSessionWindows(parts.flatMap((part) => listSessionWindows(part, getFirstPeriodIndex(part))));
+  const tireSets = parts.filter((part) => part.isTireSet);
+  const rows = await reader.queryRows<{ runs: string }>(SELECT_RUNS, [JSON.stringify(windows), serializeIds(tireSets)]);
+  return rows
+    .flatMap((row) => JSON.parse(row.runs) as RunTuple[])
+    .map(([id, vehicleId, date, tireSetId, lapsRun, lapCount, totalMs]) => ({
+      id,
+      vehicleId,
+      date,
+      tireSetId,
+      lapsRun,
+      timedLapCount: lapCount ?? 0,
+      timedMs: totalMs ?? 0,
+    }));
+}
+
+export const DAY_SESSION_TABLES = ['sessions', 'weekends', 'lap_sets', 'feedbacks'] as const;
+
+/** One vehicle's sessions on `date`, in running order. */
+export async function listDaySessions(reader: Reader, vehicleId: string | null, date: string): Promise<DaySession[]> {
+  const rows = await reader.queryRows<Omit<DaySession, 'hasRun'> & { hasRun: number | null }>(
+    `SELECT sessions.id, sessions.type, label,
+       laps_run IS NOT NULL OR sessions.best_lap_ms IS NOT NULL OR finish_position IS NOT NULL OR lap_count > 0
+         OR EXISTS (SELECT 1 FROM feedbacks WHERE feedbacks.session_id = sessions.id) AS hasRun
+     ${FROM_SESSIONS} WHERE sessions.rowid IN (${SELECT_ROWIDS_IN_WINDOWS})
+     ORDER BY start_date, weekends.id, "order", sessions.id`,
+    [JSON.stringify([{ vehicleId, firstDate: date, lastDate: date }])],
+  );
+  return rows.map((row) => ({ ...row, hasRun: row.hasRun === 1 }));
+}

@@ -1,0 +1,68 @@
+import { MAX_NAME_LENGTH } from '@crossweight/core/records/fields';
+import type { RecordData, RecordInput } from '@crossweight/core/records/recordTypes';
+import {
+  convertToLocal,
+  getMaintenanceInstant,
+  listWeeklyInstants,
+  shiftInstant,
+} from '@crossweight/core/schedule/eventDates';
+import type { Transaction } from '../database';
+import { getRecord } from '../records';
+import { listFollowingEvents } from './scheduleQueries';
+
+export type SeriesScope = 'single' | 'following';
+
+/** Creates the event, and one more each week through `repeatUntil`. Returns the id of the first. */
+export async function createEvents(
+  transaction: Transaction,
+  data: RecordInput<'scheduleEvent'>,
+  repeatUntil: string | null = null,
+): Promise<string> {
+  const firstId = transaction.generateId();
+  const dates = repeatUntil === null ? [data.date] : listWeeklyInstants(convertToLocal(data.date), repeatUntil);
+  const seriesId = dates.length > 1 ? transaction.generateId() : null;
+  await transaction.saveRecords(
+    dates.map((date, index) => ({
+      type: 'scheduleEvent',
+      id: index === 0 ? firstId : transaction.generateId(),
+      data: { ...data, date, seriesId },
+    })),
+  );
+  return firstId;
+}
+
+export function createMaintenanceEvent(
+  transaction: Transaction,
+  { partId, title, now }: { partId: string; title: string; now: number },
+): Promise<string> {
+  return createEvents(transaction, {
+    title: title.slice(0, MAX_NAME_LENGTH),
+    type: 'maintenance',
+    date: getMaintenanceInstant(now),
+    reminderMinutes: 0,
+    partId,
+  });
+}
+
+export async function updateEvents(
+  transaction: Transaction,
+  eventId: string,
+  patch: Partial<RecordData<'scheduleEvent'>>,
+  scope: SeriesScope,
+): Promise<void> {
+  const event = await getRecord(transaction, 'scheduleEvent', eventId);
+  if (event && scope === 'following') {
+    for (const following of await listFollowingEvents(transaction, event)) {
+      const date = patch.date && shiftInstant(following.date, event.date, patch.date);
+      await transaction.patchRecord('scheduleEvent', following.id, { ...patch, date });
+    }
+  }
+  await transaction.patchRecord('scheduleEvent', eventId, patch);
+}
+
+export async function deleteEvents(transaction: Transaction, eventId: string, scope: SeriesScope): Promise<void> {
+  const event = await getRecord(transaction, 'scheduleEvent', eventId);
+  if (!event) return;
+  const followingEvents = scope === 'following' ? await listFollowingEvents(transaction, event) : [];
+  for (const { id } of [event, ...followingEvents]) await transaction.deleteRecord('scheduleEvent', id);
+}
