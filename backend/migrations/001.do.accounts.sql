@@ -4,6 +4,8 @@ CREATE TABLE accounts (
   display_name text NOT NULL,
   password_hash text,
   google_subject text UNIQUE,
+  -- True if Google vouched that the linked Google account owns this row's email.
+  google_owns_email boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
   CHECK (password_hash IS NOT NULL OR google_subject IS NOT NULL)
 );
@@ -22,6 +24,24 @@ CREATE INDEX access_tokens_expiry ON access_tokens (expires_at);
 CREATE TABLE password_reset_codes (
   user_id uuid PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
   code_hash text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+-- An authorization request that is waiting for Google's redirect.
+CREATE TABLE google_authorizations (
+  state_hash text PRIMARY KEY,
+  nonce text NOT NULL,
+  provider_code_verifier text NOT NULL,
+  app_code_challenge text NOT NULL,
+  return_url text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+-- A verified identity that is waiting for the app to redeem its single-use code.
+CREATE TABLE google_grants (
+  code_hash text PRIMARY KEY,
+  app_code_challenge text NOT NULL,
+  identity jsonb NOT NULL,
   expires_at timestamptz NOT NULL
 );
 

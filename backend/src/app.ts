@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { createAccountRouter } from './api/account';
 import { createAssistRouter } from './api/assist';
-import { createAuthRouter } from './api/auth';
+import { createAuthRouter, type AuthServices } from './api/auth';
 import { createHealthRouter } from './api/health';
 import { createShareRouter } from './api/shares';
 import { createSyncRouter } from './api/sync';
@@ -16,9 +16,15 @@ import { createAuthentication } from './middleware/authentication';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler';
 import { createRequestLog } from './middleware/requestLog';
 import { disableCaching, setSecurityHeaders } from './middleware/securityHeaders';
+import type { GoogleOptions } from './providers/google';
+import type { Mailer } from './providers/mailer';
+import type { Scanner } from './scanner/scanner';
 import { createAccessTokenService } from './services/accessTokens';
 import { createAccountService } from './services/accounts';
 import { createAssistService } from './services/assist';
+import { createGoogleAccountService } from './services/googleAccounts';
+import { createGoogleFlowService } from './services/googleFlow';
+import { createPasswordResetService } from './services/passwordReset';
 import { createPasswordService } from './services/passwords';
 import { createShareService } from './services/shares';
 import { createSyncService } from './services/sync';
@@ -29,16 +35,29 @@ export interface AppDependencies {
   pool: Pool;
   logger: Logger;
   clock: Clock;
+  scanner: Scanner;
+  mailer: Mailer | null;
+  google: GoogleOptions | null;
   /** The proxy addresses whose `X-Forwarded-For` is trusted, in the syntax of Express's `trust proxy`. */
   trustProxy: string;
   webDirectory: string;
 }
 
+function createAuthServices({ pool, logger, clock, mailer, google }: AppDependencies): AuthServices {
+  const accessTokens = createAccessTokenService({ pool, clock });
+  return {
+    accessTokens,
+    passwords: createPasswordService({ pool, clock, accessTokens }),
+    passwordReset: mailer && createPasswordResetService({ pool, clock, logger, mailer, accessTokens }),
+    googleAccounts: createGoogleAccountService({ pool, clock, accessTokens }),
+    googleFlow: google && createGoogleFlowService({ pool, clock, logger, google }),
+  };
+}
+
 export function createApp(dependencies: AppDependencies): Express {
   const { pool, logger, trustProxy, webDirectory } = dependencies;
-  const accessTokens = createAccessTokenService(dependencies);
-  const passwords = createPasswordService({ ...dependencies, accessTokens });
-  const authenticate = createAuthentication(pool, accessTokens);
+  const authServices = createAuthServices(dependencies);
+  const authenticate = createAuthentication(pool, authServices.accessTokens);
   const parseJson = express.json({ limit: '256kb' });
 
   const app = express();
@@ -56,7 +75,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use('/assist', authenticate, parseJson, createAssistRouter(createAssistService(dependencies)));
   app.use('/shares', authenticate, parseJson, createShareRouter(createShareService(dependencies)));
   app.use('/account', authenticate, parseJson, createAccountRouter(createAccountService(dependencies)));
-  app.use('/auth', createAddressLimit(pool), parseJson, createAuthRouter(passwords, accessTokens, authenticate));
+  app.use('/auth', createAddressLimit(pool), parseJson, createAuthRouter(authServices, authenticate));
 
   app.use(rejectUnknownRoute, createErrorHandler(logger));
   return app;

@@ -27,6 +27,13 @@ export class SignInFailedError extends UnauthorizedError {
   }
 }
 
+/** Not a 401, which tells the app that its token is no longer valid. */
+export class WrongPasswordError extends ApiError {
+  constructor() {
+    super(403, 'wrong_password', 'currentPassword is incorrect');
+  }
+}
+
 export class NotFoundError extends ApiError {
   constructor(message: string, code = 'not_found') {
     super(404, code, message);

@@ -2,15 +2,18 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createApp } from './app';
 import { systemClock } from './clock';
+import { configureGoogle, configureMailer } from './config/providers';
 import { parseSettings } from './config/settings';
 import { runMigrations } from './db/migrations';
 import { createPool } from './db/pool';
 import { startHttpServer } from './httpServer';
 import { createLogger } from './logger';
+import { createProcessScanner } from './scanner/processScanner';
 import { deleteExpiredRows } from './services/expiredRows';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, '../migrations');
 const WEB_DIRECTORY = path.join(import.meta.dirname, '../../dist/web');
+const SCANNER_WORKER_PATH = path.join(import.meta.dirname, 'scanner/worker.js');
 const CLEANUP_INTERVAL_MS = 3_600_000;
 
 async function runServer(): Promise<void> {
@@ -21,10 +24,14 @@ async function runServer(): Promise<void> {
     throw new Error(`Cannot migrate the database at DATABASE_URL: ${cause.message || cause.code}`, { cause });
   });
 
+  const scanner = createProcessScanner({ workerPath: SCANNER_WORKER_PATH });
   const app = createApp({
     pool,
     logger,
     clock: systemClock,
+    scanner,
+    mailer: configureMailer(settings),
+    google: configureGoogle(settings),
     trustProxy: settings.TRUST_PROXY,
     webDirectory: WEB_DIRECTORY,
   });
@@ -38,6 +45,7 @@ async function runServer(): Promise<void> {
   await stopSignal;
   clearInterval(cleanupTimer);
   await server.close();
+  await scanner.close();
   await pool.end();
   logger.info('Server stopped');
 }

@@ -12,7 +12,7 @@ const environmentSchema = z
     GOOGLE_CLIENT_ID: z.string().optional(),
     GOOGLE_CLIENT_SECRET: z.string().optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
-    MAIL_FROM: z.string().optional(),
+    MAIL_FROM: z.email().optional(),
   })
   .superRefine((settings, context) => {
     const prerequisites = [

@@ -1,8 +1,10 @@
+import type { SignInResult } from '@crossweight/core/accounts/schemas';
 import { recordIdSchema } from '@crossweight/core/records/fields';
 import type { Pool } from 'pg';
 import type { Clock } from '../clock';
 import type { Queryable } from '../db/pool';
 import { UnauthorizedError } from '../errors';
+import { convertToUser, type AccountRow } from './accountRows';
 import { generateSecret, hashSecret } from './secrets';
 
 const DAY_MS = 86_400_000;
@@ -23,14 +25,14 @@ export function createAccessTokenService({ pool, clock }: { pool: Pool; clock: C
   }
 
   return {
-    async issueToken(client: Queryable, userId: string): Promise<string> {
-      const token = `${userId}.${generateSecret()}`;
+    async issueToken(client: Queryable, account: AccountRow, { isNewUser = false } = {}): Promise<SignInResult> {
+      const token = `${account.id}.${generateSecret()}`;
       await client.query('INSERT INTO access_tokens (user_id, token_hash, expires_at) VALUES ($1, $2, $3)', [
-        userId,
+        account.id,
         hashSecret(token),
         getNewExpiry(),
       ]);
-      return token;
+      return { token, user: convertToUser(account), isNewUser };
     },
 
     async verifyToken(token: string): Promise<Principal> {

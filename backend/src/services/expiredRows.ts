@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { Clock } from '../clock';
 
-const EXPIRING_TABLES = ['access_tokens', 'password_reset_codes'];
+const EXPIRING_TABLES = ['access_tokens', 'password_reset_codes', 'google_authorizations', 'google_grants'];
 
 /** Reclaims space only: every lookup checks the expiry itself. */
 export async function deleteExpiredRows(pool: Pool, clock: Clock): Promise<void> {

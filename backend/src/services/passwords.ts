@@ -1,12 +1,12 @@
-import type { Credentials, Registration, SignInResult } from '@crossweight/core/accounts/schemas';
+import type { Credentials, PasswordChange, Registration, SignInResult } from '@crossweight/core/accounts/schemas';
 import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
 import type { Pool } from 'pg';
 import type { Clock } from '../clock';
 import { PASSWORD_ATTEMPT_LIMIT } from '../config/rateLimits';
 import { runTransaction } from '../db/transaction';
-import { ConflictError, SignInFailedError } from '../errors';
-import type { AccessTokenService } from './accessTokens';
-import { convertToUser, findPasswordAccount, type AccountRow } from './accountRows';
+import { ConflictError, SignInFailedError, WrongPasswordError } from '../errors';
+import type { AccessTokenService, Principal } from './accessTokens';
+import { findPasswordAccount, getAccount, type AccountRow } from './accountRows';
 import { createRateLimiter } from './rateLimiter';
 
 interface Dependencies {
@@ -40,7 +40,7 @@ export function createPasswordService({ pool, clock, accessTokens }: Dependencie
         );
         const [account] = rows;
         if (!account) throw new ConflictError('An account with this e-mail address exists', 'email_taken');
-        return { token: await accessTokens.issueToken(client, account.id), user: convertToUser(account) };
+        return accessTokens.issueToken(client, account, { isNewUser: true });
       });
     },
 
@@ -54,7 +54,26 @@ export function createPasswordService({ pool, clock, accessTokens }: Dependencie
           account.password_hash,
         ]);
         if (rowCount === 0) throw new SignInFailedError();
-        return { token: await accessTokens.issueToken(client, account.id), user: convertToUser(account) };
+        return accessTokens.issueToken(client, account);
+      });
+    },
+
+    async changePassword(
+      { userId, tokenHash }: Principal,
+      { currentPassword, newPassword }: PasswordChange,
+    ): Promise<void> {
+      const { email } = await getAccount(pool, userId);
+      const account = await findAccountByCredentials({ email, password: currentPassword });
+      if (account?.id !== userId) throw new WrongPasswordError();
+      const passwordHash = await hashPassword(newPassword);
+      await runTransaction(pool, async (client) => {
+        const { rowCount } = await client.query(
+          'UPDATE accounts SET password_hash = $3 WHERE id = $1 AND password_hash = $2',
+          [userId, account.password_hash, passwordHash],
+        );
+        if (rowCount === 0) throw new WrongPasswordError();
+        await client.query('DELETE FROM password_reset_codes WHERE user_id = $1', [userId]);
+        await accessTokens.revokeAllTokens(client, userId, tokenHash);
       });
     },
   };
