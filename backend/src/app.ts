@@ -8,6 +8,7 @@ import { createAuthRouter, type AuthServices } from './api/auth';
 import { createHealthRouter } from './api/health';
 import { createShareRouter } from './api/shares';
 import { createSyncRouter } from './api/sync';
+import { createTemplateRouter } from './api/templates';
 import { createTimingUploadRouter } from './api/timingUploads';
 import { createWebAppRouter } from './api/webApp';
 import type { Clock } from './clock';
@@ -70,6 +71,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(disableCaching);
   app.use('/health', createHealthRouter(pool));
+  app.use('/templates', createTemplateRouter());
   app.use('/sync', authenticate, createSyncRouter(createSyncService(dependencies)));
   app.use('/timing-uploads', authenticate, createTimingUploadRouter(createTimingUploadService(dependencies)));
   app.use('/assist', authenticate, parseJson, createAssistRouter(createAssistService(dependencies)));
