@@ -4,13 +4,17 @@ import supertest from 'supertest';
 
 export const TEST_PASSWORD = 'stagger-and-wedge';
 
-export interface TestUser extends SignInResult {
+export interface TestUser extends Pick<SignInResult, 'token' | 'user'> {
   /** Sends requests with this user's bearer token. */
   api: supertest.Agent;
 }
 
 export function createApiClient(serverUrl: string, token: string): supertest.Agent {
   return supertest.agent(serverUrl).auth(token, { type: 'bearer' });
+}
+
+export function postLogin(serverUrl: string, email: string, password = TEST_PASSWORD): supertest.Test {
+  return supertest(serverUrl).post('/auth/login').send({ email, password });
 }
 
 export function generateEmail(): string {

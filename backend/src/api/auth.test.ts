@@ -1,6 +1,12 @@
 import supertest from 'supertest';
 import { startTestServer, type TestServer } from '../../../test/support/server';
-import { createApiClient, generateEmail, registerTestUser, TEST_PASSWORD } from '../../../test/support/users';
+import {
+  createApiClient,
+  generateEmail,
+  postLogin,
+  registerTestUser,
+  TEST_PASSWORD,
+} from '../../../test/support/users';
 import { PASSWORD_ATTEMPT_LIMIT } from '../config/rateLimits';
 
 const DAY_MS = 86_400_000;
@@ -15,16 +21,14 @@ afterEach(() => {
 });
 afterAll(() => server.stop());
 
-function postLogin(email: string, password: string) {
-  return supertest(server.url).post('/auth/login').send({ email, password });
-}
-
 function postRegistration(body: object) {
   return supertest(server.url).post('/auth/register').send(body);
 }
 
 async function exhaustPasswordAttempts(email: string) {
-  await Promise.all(Array.from({ length: PASSWORD_ATTEMPT_LIMIT.limit }, () => postLogin(email, 'wrong').expect(401)));
+  await Promise.all(
+    Array.from({ length: PASSWORD_ATTEMPT_LIMIT.limit }, () => postLogin(server.url, email, 'wrong').expect(401)),
+  );
 }
 
 describe('POST /auth/register', () => {
@@ -66,33 +70,74 @@ describe('POST /auth/register', () => {
 describe('POST /auth/login', () => {
   it('ignores the case and outer spaces of the address', async () => {
     const { user } = await registerTestUser(server.url);
-    expect((await postLogin(` ${user.email.toUpperCase()} `, TEST_PASSWORD)).body.user).toEqual(user);
+    expect((await postLogin(server.url, ` ${user.email.toUpperCase()} `, TEST_PASSWORD)).body.user).toEqual(user);
   });
 
   it('answers a wrong password and an unknown address identically', async () => {
     const { user } = await registerTestUser(server.url);
     const expectedBody = { error: { code: 'sign_in_failed', message: 'Sign-in failed, try again' } };
-    await postLogin(user.email, 'wrong').expect(401, expectedBody);
-    await postLogin(generateEmail(), TEST_PASSWORD).expect(401, expectedBody);
+    await postLogin(server.url, user.email, 'wrong').expect(401, expectedBody);
+    await postLogin(server.url, generateEmail(), TEST_PASSWORD).expect(401, expectedBody);
   });
 
   it('refuses even the correct password after too many wrong ones', async () => {
     const { user } = await registerTestUser(server.url);
     await exhaustPasswordAttempts(user.email);
-    await postLogin(user.email, TEST_PASSWORD).expect(429).expect('Retry-After', /^\d+$/);
+    await postLogin(server.url, user.email, TEST_PASSWORD).expect(429).expect('Retry-After', /^\d+$/);
   });
 
   it('does not limit another account at the same IP address', async () => {
     const { user } = await registerTestUser(server.url);
     await exhaustPasswordAttempts(generateEmail());
-    await postLogin(user.email, TEST_PASSWORD).expect(200);
+    await postLogin(server.url, user.email, TEST_PASSWORD).expect(200);
+  });
+});
+
+describe('POST /auth/password', () => {
+  const change = { currentPassword: TEST_PASSWORD, newPassword: 'a new password' };
+
+  it('replaces the password', async () => {
+    const { api, user } = await registerTestUser(server.url);
+    await api.post('/auth/password').send(change).expect(204);
+    await postLogin(server.url, user.email, change.currentPassword).expect(401);
+    await postLogin(server.url, user.email, change.newPassword).expect(200);
+  });
+
+  it('revokes every token but that of the request', async () => {
+    const { api, user } = await registerTestUser(server.url);
+    const secondDevice = createApiClient(server.url, (await postLogin(server.url, user.email)).body.token);
+    await api.post('/auth/password').send(change).expect(204);
+    await api.get('/account').expect(200);
+    await secondDevice.get('/account').expect(401);
+  });
+
+  it('keeps the password when currentPassword is wrong', async () => {
+    const { api, user } = await registerTestUser(server.url);
+    await api
+      .post('/auth/password')
+      .send({ ...change, currentPassword: 'wrong' })
+      .expect(403);
+    await postLogin(server.url, user.email).expect(200);
+  });
+});
+
+describe('without Google and mail', () => {
+  it('reports that neither is offered', async () => {
+    await supertest(server.url).get('/auth/options').expect(200, { google: false, passwordReset: false });
+  });
+
+  it('refuses every ID token', async () => {
+    await supertest(server.url).post('/auth/google').send({ idToken: 'a.b.c' }).expect(401);
   });
 });
 
 describe('POST /auth/logout', () => {
   it('revokes only the token of the request', async () => {
     const { api, user } = await registerTestUser(server.url);
-    const secondDevice = createApiClient(server.url, (await postLogin(user.email, TEST_PASSWORD)).body.token);
+    const secondDevice = createApiClient(
+      server.url,
+      (await postLogin(server.url, user.email, TEST_PASSWORD)).body.token,
+    );
     await api.post('/auth/logout').expect(204);
     await api.get('/account').expect(401);
     await secondDevice.get('/account').expect(200);

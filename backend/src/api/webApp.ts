@@ -1,6 +1,6 @@
 import type { ServerResponse } from 'node:http';
 import path from 'node:path';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import serveCompressedFiles from 'express-static-gzip';
 
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
@@ -10,13 +10,17 @@ function setCacheHeaders(response: ServerResponse, filePath: string): void {
   response.setHeader('Cache-Control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
 }
 
+/** The app routes screens itself. A screen's path may contain a dot, but only a navigation asks for HTML. */
+function isScreenRequest(request: Request): boolean {
+  return path.extname(request.path) === '' || request.accepts().includes('text/html');
+}
+
 /** Serves the browser build, preferring a `.br` or `.gz` file beside the requested one. */
 export function createWebAppRouter(webDirectory: string): Router {
   const router = Router();
 
-  // A path without an extension is a screen, which the app routes itself. A missing asset stays a 404.
   router.use((request, _response, next) => {
-    if (request.path !== '/' && path.extname(request.path) === '') request.url = '/index.html';
+    if (request.path !== '/' && isScreenRequest(request)) request.url = '/index.html';
     next();
   });
 

@@ -30,7 +30,7 @@ const environmentSchema = z
 export type Settings = z.infer<typeof environmentSchema>;
 
 /** Throws one error that names every invalid variable. An empty variable counts as unset. */
-export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const definedEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const result = environmentSchema.safeParse(Object.fromEntries(definedEntries));
   if (result.success) return result.data;
