@@ -3,9 +3,10 @@ import { z } from 'zod';
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 20_000;
 
-export const recordIdSchema = z.guid();
+/** Lower case only: devices compare ids as text, and PostgreSQL returns them in lower case. */
+export const recordIdSchema = z.guid().lowercase();
 /** A calendar date (`YYYY-MM-DD`). It never passes through a time zone. */
-export const calendarDateSchema = z.iso.date();
+export const calendarDateSchema = z.iso.date().refine((date) => !date.startsWith('0000'), 'There is no year 0000');
 export const instantSchema = z.iso.datetime({ offset: true });
 export const countSchema = z.int().min(0).max(10_000_000);
 export const shortTextSchema = z.string().max(MAX_NAME_LENGTH);

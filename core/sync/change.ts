@@ -1,4 +1,4 @@
-import type { RecordType } from '../records/recordTypes';
+import { RECORD_TYPES, type RecordType } from '../records/recordTypes';
 
 export const MAX_CHANGES_PER_PUSH = 2_000;
 
@@ -27,6 +27,12 @@ export type Change = SaveChange | DeleteChange;
 
 export function isSaveChange(change: Change): change is SaveChange {
   return 'data' in change;
+}
+
+/** The sort key that puts saves before deletes: saves parents first, deletes children first. */
+export function getApplyOrder(type: RecordType, isDeleted: boolean): number {
+  const typeIndex = RECORD_TYPES.indexOf(type);
+  return isDeleted ? 2 * RECORD_TYPES.length - typeIndex : typeIndex;
 }
 
 /** A string that identifies a record in a `Map` or `Set`. */

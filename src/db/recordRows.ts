@@ -11,6 +11,9 @@ export function serializeIds(keys: readonly { id: string }[]): string {
   return JSON.stringify(keys.map((key) => key.id));
 }
 
+/** An SQL condition whose parameter is the result of `serializeKeys`. */
+export const KEY_IN_LIST = '(type, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
+
 /** Serializes keys for `json_each`: `value ->> 0` is the type and `value ->> 1` the id. */
 export function serializeKeys(keys: readonly RecordKey[]): string {
   return JSON.stringify(keys.map((key) => [key.type, key.id]));

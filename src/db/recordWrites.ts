@@ -1,9 +1,15 @@
-import { RECORD_TYPES } from '@crossweight/core/records/recordTypes';
-import { formatRecordKey, groupByType, type KeyedRecord, type RecordFields, type RecordKey } from '@crossweight/core/sync/change';
+import {
+  formatRecordKey,
+  groupByType,
+  type KeyedRecord,
+  type RecordFields,
+  type RecordKey,
+} from '@crossweight/core/sync/change';
+import { listDescendantKeys } from '@crossweight/core/sync/descendants';
 import { isJsonEqual } from '@crossweight/core/sync/json';
 import { RECORD_TABLE_NAMES } from '@crossweight/core/sync/recordTables';
 import { parseRecordData } from '@crossweight/core/sync/recordValidation';
-import { isServerAuthored, PARENT_RELATIONS } from '@crossweight/core/sync/relations';
+import { isServerAuthored } from '@crossweight/core/sync/relations';
 import type { Reader, Transaction } from './database';
 import { deleteRecordRows, serializeIds, serializeKeys, writeRecordRows } from './recordRows';
 import { getRecord } from './records';
@@ -45,7 +51,11 @@ async function loadExtraFields(reader: Reader, keys: readonly RecordKey[]): Prom
   return extraFields;
 }
 
-export async function saveRecords(transaction: Transaction, records: readonly KeyedRecord[], deviceTime: number): Promise<void> {
+export async function saveRecords(
+  transaction: Transaction,
+  records: readonly KeyedRecord[],
+  deviceTime: number,
+): Promise<void> {
   if (records.length === 0) return;
   const extraFields = await loadExtraFields(transaction, records);
   const validRecords = records.map((record) => ({
@@ -63,23 +73,24 @@ export async function patchRecord(transaction: Transaction, patch: KeyedRecord, 
     ([field, value]) => value !== undefined && !isJsonEqual(value, stored[field]),
   );
   if (changedEntries.length === 0) return;
-  await saveRecords(transaction, [{ ...patch, data: { ...stored, ...Object.fromEntries(changedEntries) } }], deviceTime);
+  await saveRecords(
+    transaction,
+    [{ ...patch, data: { ...stored, ...Object.fromEntries(changedEntries) } }],
+    deviceTime,
+  );
 }
 
-/** Shares are left out: a share stays valid until the server ends it. */
 async function listSubtreeKeys(reader: Reader, root: RecordKey): Promise<RecordKey[]> {
-  const keysByType = new Map([[root.type, [root]]]);
-  for (const type of RECORD_TYPES) {
-    const relations = PARENT_RELATIONS[type].filter(({ parentType }) => keysByType.has(parentType));
-    if (relations.length === 0 || isServerAuthored(type)) continue;
-    const conditions = relations.map(({ column }) => `${column} IN (SELECT value FROM json_each(?))`);
-    const children = await reader.queryRows<RecordKey>(
-      `SELECT '${type}' AS type, id FROM ${RECORD_TABLE_NAMES[type]} WHERE ${conditions.join(' OR ')}`,
-      relations.map(({ parentType }) => serializeIds(keysByType.get(parentType) ?? [])),
+  const descendants = await listDescendantKeys([root], async (childType, parentColumn, parentIds) => {
+    // A share stays valid until the server ends it.
+    if (isServerAuthored(childType)) return [];
+    const rows = await reader.queryRows<{ id: string }>(
+      `SELECT id FROM ${RECORD_TABLE_NAMES[childType]} WHERE ${parentColumn} IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(parentIds)],
     );
-    keysByType.set(type, children);
-  }
-  return [...keysByType.values()].flat();
+    return rows.map((row) => row.id);
+  });
+  return [root, ...descendants];
 }
 
 export async function deleteRecord(transaction: Transaction, key: RecordKey, deviceTime: number): Promise<void> {

@@ -1,4 +1,5 @@
 import type { RecordType, StoredRecord } from '@crossweight/core/records/recordTypes';
+import { formatRecordKey, groupByType, type RecordFields, type RecordKey } from '@crossweight/core/sync/change';
 import { RECORD_TABLES, type ColumnType } from '@crossweight/core/sync/recordTables';
 import type { Reader, SqlValue } from './database';
 
@@ -44,7 +45,10 @@ export function listRecordsByIds<Type extends RecordType>(
   type: Type,
   ids: readonly string[],
 ): Promise<StoredRecord<Type>[]> {
-  return listRecords(reader, type, { where: 'id IN (SELECT value FROM json_each(?))', parameters: [JSON.stringify(ids)] });
+  return listRecords(reader, type, {
+    where: 'id IN (SELECT value FROM json_each(?))',
+    parameters: [JSON.stringify(ids)],
+  });
 }
 
 export async function getRecord<Type extends RecordType>(
@@ -54,4 +58,16 @@ export async function getRecord<Type extends RecordType>(
 ): Promise<StoredRecord<Type> | null> {
   const [record] = await listRecords(reader, type, { where: 'id = ?', parameters: [id] });
   return record ?? null;
+}
+
+/** Loads records of any types, without `id`, keyed by `formatRecordKey`. */
+export async function loadRecordData(reader: Reader, keys: readonly RecordKey[]): Promise<Map<string, RecordFields>> {
+  const dataByKey = new Map<string, RecordFields>();
+  for (const [type, group] of groupByType(keys)) {
+    const ids = group.map((key) => key.id);
+    for (const { id, ...data } of await listRecordsByIds(reader, type, ids)) {
+      dataByKey.set(formatRecordKey({ type, id }), data);
+    }
+  }
+  return dataByKey;
 }

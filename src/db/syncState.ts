@@ -38,7 +38,8 @@ export async function getSyncState(reader: Reader): Promise<SyncState> {
   return state;
 }
 
-export function updateSyncState(transaction: Transaction, patch: Partial<SyncState>): Promise<void> {
+export async function updateSyncState(transaction: Transaction, patch: Partial<SyncState>): Promise<void> {
   const assignments = (Object.keys(patch) as (keyof SyncState)[]).map((field) => `${COLUMN_NAMES[field]} = ?`);
-  return transaction.execute('sync_state', `UPDATE sync_state SET ${assignments.join(', ')}`, Object.values(patch));
+  if (assignments.length === 0) return;
+  await transaction.execute('sync_state', `UPDATE sync_state SET ${assignments.join(', ')}`, Object.values(patch));
 }

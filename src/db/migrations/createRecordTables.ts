@@ -25,6 +25,7 @@ CREATE TABLE sessions (
   laps_run INTEGER, best_lap_ms INTEGER, tire_set_id TEXT, conditions TEXT, readings TEXT, extra TEXT
 );
 CREATE INDEX sessions_by_weekend ON sessions (weekend_id, "order", id);
+CREATE INDEX sessions_by_date ON sessions (date);
 CREATE INDEX sessions_by_setup ON sessions (setup_id);
 CREATE INDEX sessions_by_tire_set ON sessions (tire_set_id) WHERE tire_set_id IS NOT NULL;
 

@@ -1,0 +1,76 @@
+import { createHash } from 'node:crypto';
+import { recordIdSchema } from '@crossweight/core/records/fields';
+import { RECORD_TYPES } from '@crossweight/core/records/recordTypes';
+import type { RecordFields, RecordKey } from '@crossweight/core/sync/change';
+import { isJsonObject, replaceUnstorableCharacters } from '@crossweight/core/sync/json';
+import type { Rejection, RejectionCode } from '@crossweight/core/sync/protocol';
+import { formatValidationError, InvalidRecordError, parseRecordData } from '@crossweight/core/sync/recordValidation';
+import { isServerAuthored } from '@crossweight/core/sync/relations';
+import { z } from 'zod';
+
+const MAX_RECORD_BYTES = 1_000_000;
+const MAX_EDITED_AT = Date.UTC(10_000, 0);
+
+export interface ValidChange extends RecordKey {
+  editedAt: number;
+  baseEditedAt: number | null;
+  /** `null` for a delete. */
+  data: RecordFields | null;
+  byteCount: number;
+  fingerprint: string;
+}
+
+const editedAtSchema = z.int().min(0).max(MAX_EDITED_AT);
+const changeSchema = z
+  .object({
+    type: z.enum(RECORD_TYPES),
+    id: recordIdSchema,
+    editedAt: editedAtSchema,
+    baseEditedAt: editedAtSchema.nullable().default(null),
+    deleted: z.boolean().default(false),
+    data: z.unknown().default(null),
+  })
+  .refine(({ deleted, data }) => deleted === (data === null), 'Expected either data or deleted: true');
+
+/** Sorts object keys, because a version that was pulled and is sent again has `jsonb`'s key order. */
+function serializeCanonically(value: unknown): string {
+  if (Array.isArray(value)) return `[${value.map(serializeCanonically).join()}]`;
+  if (!isJsonObject(value)) return JSON.stringify(value);
+  const keys = Object.keys(value).sort();
+  return `{${keys.map((key) => `${JSON.stringify(key)}:${serializeCanonically(value[key])}`).join()}}`;
+}
+
+function createRejection(input: unknown, code: RejectionCode, message: string): Rejection {
+  const { type, id } = isJsonObject(input) ? input : {};
+  return { type: typeof type === 'string' ? type : '', id: typeof id === 'string' ? id : '', code, message };
+}
+
+export function validateChange(userId: string, input: unknown): ValidChange | Rejection {
+  const result = changeSchema.safeParse(input);
+  if (!result.success) return createRejection(input, 'invalid_change', formatValidationError('change', result.error));
+
+  const { type, id, editedAt, baseEditedAt, deleted } = result.data;
+  if (isServerAuthored(type)) return createRejection(input, 'read_only', `A ${type} cannot be pushed`);
+  if (type === 'user' && (deleted || id !== userId)) {
+    return createRejection(input, 'read_only', "A user record has the account's id and cannot be deleted");
+  }
+
+  let data: RecordFields | null;
+  try {
+    data = deleted ? null : parseRecordData(type, result.data.data);
+  } catch (error) {
+    if (error instanceof InvalidRecordError) return createRejection(input, 'invalid_record', error.message);
+    throw error;
+  }
+
+  const json = serializeCanonically(data);
+  const byteCount = Buffer.byteLength(json);
+  if (byteCount > MAX_RECORD_BYTES)
+    return createRejection(input, 'too_large', `data exceeds ${MAX_RECORD_BYTES} bytes`);
+  if (replaceUnstorableCharacters(json) !== json) {
+    return createRejection(input, 'invalid_record', 'data contains a NUL character or an unpaired surrogate');
+  }
+
+  const fingerprint = createHash('sha256').update(`${editedAt}:${json}`).digest('base64url').slice(0, 12);
+  return { type, id, editedAt, baseEditedAt, data, byteCount, fingerprint };
+}

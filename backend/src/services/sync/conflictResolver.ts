@@ -1,0 +1,120 @@
+import { formatRecordKey, type KeyedRecord, type RecordKey } from '@crossweight/core/sync/change';
+import { isJsonEqual } from '@crossweight/core/sync/json';
+import type { Rejection, ReplacementReason } from '@crossweight/core/sync/protocol';
+import { isDeleteFinal, listParentKeys } from '@crossweight/core/sync/relations';
+import type { ValidChange } from './changeValidation';
+import type { RecordVersion } from './recordVersions';
+import type { LosingVersion } from './replacedVersions';
+
+const MAX_FINGERPRINTS = 32;
+
+/** Whether another device wrote `stored` and the change, which started from `baseEditedAt`, had not seen it. */
+export function isConcurrent(stored: RecordVersion, deviceId: string, baseEditedAt: number | null): boolean {
+  return (
+    !stored.deleted && stored.deviceId !== null && stored.deviceId !== deviceId && stored.editedAt !== baseEditedAt
+  );
+}
+
+function isWinner(change: ValidChange, stored: RecordVersion): boolean {
+  if (isDeleteFinal(change.type) && (stored.deleted || !change.data)) return !stored.deleted;
+  return change.editedAt > stored.editedAt;
+}
+
+function appendFingerprint(stored: RecordVersion | undefined, change: ValidChange): string[] {
+  return [...(stored?.fingerprints ?? []), change.fingerprint].slice(-MAX_FINGERPRINTS);
+}
+
+function createServerTombstone(
+  { type, id, editedAt }: ValidChange | RecordVersion,
+  fingerprints: string[],
+): RecordVersion {
+  return { type, id, editedAt: editedAt + 1, deleted: true, deviceId: null, byteCount: 0, fingerprints };
+}
+
+/** Decides, without I/O, what one push writes. */
+export class ConflictResolver {
+  readonly rejections: Rejection[] = [];
+  readonly losingVersions: LosingVersion[] = [];
+  readonly savedRecords = new Map<string, KeyedRecord>();
+  readonly deletedKeys: RecordKey[] = [];
+  /** The versions that get a new server timestamp. */
+  readonly feedVersions = new Map<string, RecordVersion>();
+  private readonly storedVersions: Map<string, RecordVersion>;
+
+  /** `storedVersions` covers the changed records and their parents, with `data` wherever `isConcurrent` holds. */
+  constructor(
+    private readonly deviceId: string,
+    storedVersions: readonly RecordVersion[],
+  ) {
+    this.storedVersions = new Map(storedVersions.map((version) => [formatRecordKey(version), version]));
+  }
+
+  /** Changes must arrive sorted by `getApplyOrder`. */
+  resolveChange(change: ValidChange): void {
+    const { type, id, data } = change;
+    const stored = this.findVersion(change);
+    const parentKeys = data ? listParentKeys({ type, data }) : [];
+    const missingParent = parentKeys.find((key) => !this.findVersion(key));
+
+    if (stored?.fingerprints.includes(change.fingerprint)) {
+      // The sender may have skipped the winner in a pull while this repeated change was still queued.
+      if (stored.deviceId !== this.deviceId) this.publishVersion(stored);
+    } else if (parentKeys.some((key) => this.findVersion(key)?.deleted)) {
+      this.overruleChange(change, stored ?? createServerTombstone(change, []), 'deleted');
+    } else if (stored && !isWinner(change, stored)) {
+      this.overruleChange(change, stored, stored.deleted ? 'deleted' : 'edited');
+    } else if (missingParent) {
+      this.rejections.push({
+        type,
+        id,
+        code: 'missing_parent',
+        message: `${formatRecordKey(missingParent)} does not exist`,
+      });
+    } else {
+      this.acceptChange(change, stored);
+    }
+  }
+
+  /** Tombstones a descendant of a deleted record. It has `data` if the deleting device may not have seen it. */
+  cascadeDelete(descendant: RecordVersion): void {
+    const current = this.findVersion(descendant) ?? descendant;
+    if (current.deleted) return;
+    const isOverwritten = this.savedRecords.has(formatRecordKey(descendant));
+    if (!isOverwritten) this.keepLosingVersion(descendant, 'deleted');
+    this.publishVersion(createServerTombstone(current, current.fingerprints));
+  }
+
+  private acceptChange(change: ValidChange, stored: RecordVersion | undefined): void {
+    const { type, id, editedAt, data, byteCount } = change;
+    if (stored && isConcurrent(stored, this.deviceId, change.baseEditedAt) && !isJsonEqual(stored.data, data)) {
+      this.keepLosingVersion(stored, data ? 'edited' : 'deleted');
+    }
+    if (data) this.savedRecords.set(formatRecordKey(change), { type, id, data });
+    else this.deletedKeys.push({ type, id });
+    const fingerprints = appendFingerprint(stored, change);
+    this.publishVersion({ type, id, editedAt, deleted: !data, deviceId: this.deviceId, byteCount, fingerprints });
+  }
+
+  /** The winner is published again, because the sender's pulls skipped it while the change was queued. */
+  private overruleChange(change: ValidChange, winner: RecordVersion, reason: ReplacementReason): void {
+    const isSupersededBySender = winner.deviceId === this.deviceId && winner.editedAt >= change.editedAt;
+    if (!isSupersededBySender && !isJsonEqual(winner.data, change.data)) this.keepLosingVersion(change, reason);
+    this.publishVersion({ ...winner, fingerprints: appendFingerprint(winner, change) });
+  }
+
+  private keepLosingVersion(
+    { type, id, editedAt, data }: ValidChange | RecordVersion,
+    reason: ReplacementReason,
+  ): void {
+    if (data) this.losingVersions.push({ type, id, editedAt, data, reason });
+  }
+
+  private publishVersion(version: RecordVersion): void {
+    this.feedVersions.set(formatRecordKey(version), version);
+  }
+
+  private findVersion(key: RecordKey): RecordVersion | undefined {
+    const mapKey = formatRecordKey(key);
+    return this.feedVersions.get(mapKey) ?? this.storedVersions.get(mapKey);
+  }
+}
