@@ -1,0 +1,43 @@
+import { useRef } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { triggerPressHaptic } from '../../device/haptics';
+import { i18n } from '../../i18n/i18n';
+import { showSnackbar } from '../../stores/snackbarStore';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  /** While a returned promise is pending, further presses are ignored. A rejection shows an error snackbar. */
+  onPress?: () => unknown;
+}
+
+export function Touchable({ style, onPress, role = 'button', ...pressableProps }: TouchableProps) {
+  const isPendingRef = useRef(false);
+
+  async function handlePress() {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    triggerPressHaptic();
+    try {
+      await onPress?.();
+    } catch (error) {
+      console.error(error);
+      showSnackbar(i18n.t('actionFailed'), { isError: true });
+    } finally {
+      isPendingRef.current = false;
+    }
+  }
+
+  return (
+    <Pressable
+      role={role}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,9 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type AuthParams = {
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ForgotPassword: undefined;
+};
+
+export const authRoutes: Partial<RouteDefinitions<AuthParams>> = {};

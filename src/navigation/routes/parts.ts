@@ -1,0 +1,7 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type PartsParams = {
+  Parts: undefined;
+};
+
+export const partsRoutes: Partial<RouteDefinitions<PartsParams>> = {};

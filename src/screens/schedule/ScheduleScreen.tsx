@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { ScrollContent } from '../../components/common/ScrollContent';
+
+export function ScheduleScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScreenLayout title={t('tabs.ScheduleTab')} isTabRoot>
+      <ScrollContent />
+    </ScreenLayout>
+  );
+}

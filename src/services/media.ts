@@ -1,0 +1,7 @@
+import type { HttpClient } from './httpClient';
+
+export type Media = object;
+
+export function createMediaClient(_httpClient: HttpClient): Media {
+  return {};
+}

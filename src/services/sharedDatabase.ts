@@ -1,0 +1,7 @@
+import type { HttpClient } from './httpClient';
+
+export type SharedDatabase = object;
+
+export function createSharedDatabaseClient(_httpClient: HttpClient): SharedDatabase {
+  return {};
+}
