@@ -17,6 +17,8 @@ const METRIC_DISPLAY_UNITS: Partial<Record<UnitId, UnitId>> = {
 
 const ROUND_STEPS = [0.01, 0.02, 0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 25, 50];
 
+export type Range = readonly [min: number, max: number];
+
 export type NumberOptions = Pick<
   NumberSpec,
   'hint' | 'stepLabels' | 'reversedWhen' | 'signLabels' | 'acceptsThousandths' | 'formula'
@@ -55,7 +57,10 @@ export function defineNumber(unit: UnitId, [min, max]: Range, step: number, opti
   };
 }
 
-export type Range = readonly [min: number, max: number];
+/** A numbered mounting hole. `decrease` and `increase` say where a lower and a higher number lie. */
+export function defineHole(maxHole: number, decrease: string, increase: string, hint: string): NumberSpec {
+  return defineNumber('hole', [1, maxHole], 1, describeSteps(decrease, increase, hint));
+}
 
 export function defineChoice(choices: string[], hint?: string): ChoiceSpec {
   return { type: 'choice', choices, ...(hint && { hint }) };

@@ -6,6 +6,11 @@ const OPERATIONS: Record<FormulaOperator, (operands: number[]) => number> = {
   product: (operands) => operands.reduce((result, operand) => result * operand),
   quotient: (operands) => operands.reduce((result, operand) => result / operand),
   mean: (operands) => OPERATIONS.sum(operands) / operands.length,
+  power: (operands) => operands.reduce((base, exponent) => base ** exponent),
+  /** The angle in degrees, given the opposite and the adjacent side. */
+  arctangent: (operands) => (Math.atan(OPERATIONS.quotient(operands)) * 180) / Math.PI,
+  /** The first operand that is not blank. */
+  coalesce: (operands) => operands.find(Number.isFinite) ?? NaN,
 };
 
 export function defineFormula(operator: FormulaOperator, ...operands: Formula[]): Formula {

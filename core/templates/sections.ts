@@ -20,6 +20,7 @@ export const REAR_CORNERS: Position[] = ['lr', 'rr'];
 export const AXLES: Position[] = ['front', 'rear'];
 export const SIDES: Position[] = ['left', 'right'];
 
+const PROPER_NOUN_PATTERN = /^Panhard/;
 const LAYOUTS_BY_POSITION_COUNT: Record<number, SectionLayout> = { 2: 'pair', 3: 'triple', 4: 'corners' };
 
 export interface SectionDefinition {
@@ -35,8 +36,8 @@ export function defineField(key: string, label: string, spec: FieldSpec, shortLa
 /** The field `<key>_<position>`, labeled like "RR cold pressure". */
 export function definePositionField(position: Position, key: string, label: string, spec: FieldSpec): TemplateField {
   const positionLabel = POSITION_LABELS[position];
-  const lowerCaseLabel = label.charAt(0).toLowerCase() + label.slice(1);
-  return defineField(`${key}_${position}`, `${positionLabel} ${lowerCaseLabel}`, spec, positionLabel);
+  const inlineLabel = PROPER_NOUN_PATTERN.test(label) ? label : label.charAt(0).toLowerCase() + label.slice(1);
+  return defineField(`${key}_${position}`, `${positionLabel} ${inlineLabel}`, spec, positionLabel);
 }
 
 /** One measurement at each of `positions`, followed by the numbers calculated from them. */

@@ -4,7 +4,8 @@ import type { PressureUnit, UnitSystem } from '../records/user';
 import type { Quantity, UnitId } from '../units/units';
 import type { Discipline } from './catalog';
 
-export type FormulaOperator = 'sum' | 'difference' | 'product' | 'quotient' | 'mean';
+export type FormulaOperator =
+  'sum' | 'difference' | 'product' | 'quotient' | 'mean' | 'power' | 'arctangent' | 'coalesce';
 
 /** A constant, a field key or an operation. Formulas operate on stored (metric) values. */
 export type Formula = number | string | { operator: FormulaOperator; operands: Formula[] };

@@ -88,7 +88,7 @@ const UNITS = {
   teeth: { ...SETTING, symbol: 'T', aliases: ['teeth', 'tooth'] },
   wt: { ...SETTING, symbol: 'wt', aliases: ['w'] },
   cSt: { ...SETTING, symbol: 'cSt', aliases: ['cps'] },
-  rpm: { ...SETTING, symbol: 'rpm' },
+  rpm: { ...SETTING, symbol: 'rpm', decimals: 0 },
   min: { ...SETTING, symbol: 'min', aliases: ['minutes'] },
   ratio: { ...SETTING, symbol: '', aliases: [':1'] },
   /** A catalog size in thousandths of an inch, such as a 1025 torsion bar. */
