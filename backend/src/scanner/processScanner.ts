@@ -1,5 +1,6 @@
+import { TimingError } from '@crossweight/core/timing/failures';
 import { validateImage } from './image/decodeImage';
-import { ScanError, type Scanner, type ScanResult } from './scanner';
+import type { Scanner, ScanResult } from './scanner';
 import { startWorkerProcess, type WorkerOptions, type WorkerProcess } from './workerProcess';
 
 export interface ProcessScannerOptions extends WorkerOptions {
@@ -20,7 +21,7 @@ export function createProcessScanner(options: ProcessScannerOptions): Scanner {
   let isClosed = false;
 
   function runScan(image: Uint8Array): Promise<ScanResult> {
-    if (isClosed) throw new ScanError('unavailable', 'Scanner is closed');
+    if (isClosed) throw new TimingError('scanner_busy', { cause: 'Scanner is closed' });
     if (!worker?.isRunning()) worker = startWorkerProcess(options);
     return worker.requestScan(image, timeoutMs);
   }
@@ -32,7 +33,9 @@ export function createProcessScanner(options: ProcessScannerOptions): Scanner {
 
   async function scanImage(image: Uint8Array): Promise<ScanResult> {
     await validateImage(image);
-    if (queueLength >= maxQueueLength) throw new ScanError('busy', `Queue is at maxQueueLength=${maxQueueLength}`);
+    if (queueLength >= maxQueueLength) {
+      throw new TimingError('scanner_busy', { cause: `Queue is at maxQueueLength=${maxQueueLength}` });
+    }
     clearTimeout(idleTimer);
     queueLength += 1;
     const scan = queueTail.then(() => runScan(image)).finally(releaseQueueSlot);

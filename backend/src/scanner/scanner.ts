@@ -8,22 +8,7 @@ export interface ScanResult {
 }
 
 export interface Scanner {
-  /** Rejects with a `ScanError`. */
+  /** Rejects with a `TimingError`: `corrupt_image`, `image_too_large`, `scanner_busy` or `scan_timeout`. */
   scanImage(image: Uint8Array): Promise<ScanResult>;
   close(): Promise<void>;
-}
-
-/** `busy`, `timeout` and `unavailable` are retryable; the others are properties of the image. */
-export type ScanErrorCode = 'corruptImage' | 'unsupportedImage' | 'tooManyPixels' | 'busy' | 'timeout' | 'unavailable';
-
-export class ScanError extends Error {
-  override readonly name = 'ScanError';
-
-  constructor(
-    readonly code: ScanErrorCode,
-    message: string = `Scan failed with code ${code}`,
-    options?: ErrorOptions,
-  ) {
-    super(message, options);
-  }
 }

@@ -1,7 +1,8 @@
 import { fork } from 'node:child_process';
-import { ScanError, type ScanErrorCode, type ScanResult } from './scanner';
+import { TimingError, type TimingFailureCode } from '@crossweight/core/timing/failures';
+import type { ScanResult } from './scanner';
 
-export type WorkerResponse = { result: ScanResult } | { errorCode: ScanErrorCode; message: string };
+export type WorkerResponse = { result: ScanResult } | { errorCode: TimingFailureCode; cause: string };
 
 export interface WorkerOptions {
   workerPath: string | URL;
@@ -29,7 +30,7 @@ export function startWorkerProcess({ workerPath, execArgv = [] }: WorkerOptions)
   const exited = new Promise<void>((resolve) => {
     function handleExit(reason: string) {
       isRunning = false;
-      handleResponse?.({ errorCode: 'unavailable', message: `Scanner worker ${reason}` });
+      handleResponse?.({ errorCode: 'scanner_busy', cause: `Scanner worker ${reason}` });
       resolve();
     }
     child.on('exit', (exitCode, signal) => handleExit(`exited with ${signal ?? `code ${exitCode}`}`));
@@ -46,13 +47,13 @@ export function startWorkerProcess({ workerPath, execArgv = [] }: WorkerOptions)
   function requestScan(image: Uint8Array, timeoutMs: number): Promise<ScanResult> {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
-        reject(new ScanError('timeout', `Scan exceeded timeoutMs=${timeoutMs}`));
+        reject(new TimingError('scan_timeout', { cause: `Scan exceeded timeoutMs=${timeoutMs}` }));
         void stop();
       }, timeoutMs);
       handleResponse = (response) => {
         clearTimeout(timer);
         if ('result' in response) resolve(response.result);
-        else reject(new ScanError(response.errorCode, response.message));
+        else reject(new TimingError(response.errorCode, { cause: response.cause }));
       };
       child.send(image);
     });

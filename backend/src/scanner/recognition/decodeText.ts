@@ -1,0 +1,64 @@
+export interface Alphabet {
+  classCount: number;
+  /** The model's output classes for each character. The CTC blank is `''`. */
+  classesByCharacter: ReadonlyMap<string, readonly number[]>;
+}
+
+export interface Recognition {
+  text: string;
+  /** The lowest probability among the letters and digits, from 0 to 1. */
+  confidence: number;
+}
+
+const SUPPORTED_CHARACTER = /^[\p{Script=Latin}\x20-\x7e]?$/u;
+const ALPHANUMERIC_CHARACTER = /[\p{L}\d]/u;
+const ASCII_PUNCTUATION: Record<string, string> = {
+  '。': '.',
+  '·': '.',
+  '、': ',',
+  '‘': "'",
+  '’': "'",
+  '′': "'",
+  '“': '"',
+  '”': '"',
+  '″': '"',
+  '—': '-',
+  '–': '-',
+  '−': '-',
+};
+
+/** The dictionary is mostly Chinese: keeps the Latin classes and merges full-width forms into them. */
+export function createAlphabet(dictionary: readonly string[]): Alphabet {
+  const symbols = ['', ...dictionary, ' '];
+  const classesByCharacter = new Map<string, number[]>();
+  symbols.forEach((symbol, classIndex) => {
+    const character = ASCII_PUNCTUATION[symbol] ?? symbol.normalize('NFKC');
+    if (!SUPPORTED_CHARACTER.test(character)) return;
+    classesByCharacter.set(character, [...(classesByCharacter.get(character) ?? []), classIndex]);
+  });
+  return { classCount: symbols.length, classesByCharacter };
+}
+
+function findBestCharacter(probabilities: Float32Array, offset: number, alphabet: Alphabet) {
+  let best = { character: '', probability: 0 };
+  for (const [character, classIndexes] of alphabet.classesByCharacter) {
+    let probability = 0;
+    for (const classIndex of classIndexes) probability += probabilities[offset + classIndex] ?? 0;
+    if (probability > best.probability) best = { character, probability };
+  }
+  return best;
+}
+
+/** Greedy CTC decoding of one crop's `[time step, class]` probabilities. */
+export function decodeText(probabilities: Float32Array, alphabet: Alphabet): Recognition {
+  const runs: { character: string; probability: number }[] = [];
+  for (let offset = 0; offset < probabilities.length; offset += alphabet.classCount) {
+    const best = findBestCharacter(probabilities, offset, alphabet);
+    const lastRun = runs.at(-1);
+    if (lastRun?.character === best.character) lastRun.probability = Math.max(lastRun.probability, best.probability);
+    else runs.push(best);
+  }
+  const scores = runs.filter((run) => ALPHANUMERIC_CHARACTER.test(run.character)).map((run) => run.probability);
+  const text = runs.map((run) => run.character).join('');
+  return { text: text.replace(/ +/g, ' ').trim(), confidence: scores.length > 0 ? Math.min(...scores) : 0 };
+}

@@ -1,0 +1,46 @@
+import { calculateMedian } from '@crossweight/core/laps/statistics';
+import type { GrayImage } from '../image/grayImage';
+import { composeTransforms, createScaling } from '../image/homography';
+import type { Page } from '../image/page';
+import { getHeight, getWidth, padBox, type Box } from '../layout/box';
+import type { Word } from '../layout/words';
+import { findInkBoxes } from './inkBoxes';
+import { locateText } from './locateText';
+import type { Models } from './models';
+import { recognizeBoxes } from './recognizeText';
+
+const ORIENTATION_SAMPLE_SIZE = 6;
+const UPRIGHT_CONFIDENCE = 0.95;
+
+function rotateBoxHalfTurn({ left, right, top, bottom }: Box): Box {
+  return { left: -right, right: -left, top: -bottom, bottom: -top };
+}
+
+function getMedianConfidence(words: readonly Word[]): number {
+  return calculateMedian(words.map((word) => word.confidence));
+}
+
+/** Geometry cannot tell an upside-down page from an upright one, so this reads a sample both ways. */
+async function orientPage(page: Page, boxes: Box[], models: Models): Promise<{ page: Page; boxes: Box[] }> {
+  const wideBoxes = boxes.filter((box) => getWidth(box) > 2 * getHeight(box) && getWidth(box) < 12 * getHeight(box));
+  const stride = Math.ceil(wideBoxes.length / ORIENTATION_SAMPLE_SIZE);
+  const sample = wideBoxes.filter((_, index) => index % stride === 0);
+  const confidence = getMedianConfidence(await recognizeBoxes(page, sample, models));
+  if (confidence >= UPRIGHT_CONFIDENCE) return { page, boxes };
+
+  const rotatedPage = { ...page, transform: composeTransforms(page.transform, createScaling(-1)) };
+  const rotatedConfidence = getMedianConfidence(
+    await recognizeBoxes(rotatedPage, sample.map(rotateBoxHalfTurn), models),
+  );
+  return rotatedConfidence > confidence ? { page: rotatedPage, boxes: boxes.map(rotateBoxHalfTurn) } : { page, boxes };
+}
+
+export async function readWords(image: GrayImage, models: Models): Promise<{ page: Page; words: Word[] }> {
+  const located = await locateText(image, models);
+  const inkBoxes = located.boxes.flatMap((box) =>
+    findInkBoxes(located.page, padBox(box, getHeight(box) * 0.15, getHeight(box) * 0.1)),
+  );
+  const { page, boxes } = await orientPage(located.page, inkBoxes, models);
+  const words = await recognizeBoxes(page, boxes, models);
+  return { page, words: words.filter((word) => word.confidence > 0) };
+}
