@@ -4,6 +4,7 @@ export const timingFailureCodeSchema = z.enum([
   'no_laps',
   'file_too_large',
   'too_many_rows',
+  'decimal_comma',
   'spreadsheet',
   'pdf',
   'binary_file',

@@ -11,3 +11,23 @@ export type Row = readonly Cell[];
 
 /** Rows from top to bottom. Rows may differ in length; cells of one table column share an index. */
 export type Grid = readonly Row[];
+
+/** Returns `''` for a missing row or cell, including `columnIndex` -1. */
+export function getText(row: Row | undefined, columnIndex: number): string {
+  return row?.[columnIndex]?.text ?? '';
+}
+
+export function listFilledTexts(row: Row): string[] {
+  return row.map((cell) => cell.text).filter(Boolean);
+}
+
+/** Returns the non-empty texts of one column. */
+export function listColumnTexts(rows: Grid, columnIndex: number): string[] {
+  return rows.map((row) => getText(row, columnIndex)).filter(Boolean);
+}
+
+/** Omits columns that under 1% of the rows reach, so that one very wide row cannot multiply the work. */
+export function listColumnIndexes(rows: Grid): number[] {
+  const widths = Uint32Array.from(rows, (row) => row.length).sort();
+  return Array.from({ length: widths[Math.floor(widths.length * 0.99)] ?? 0 }, (_, index) => index);
+}

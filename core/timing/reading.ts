@@ -7,6 +7,8 @@ export const doubtCodeSchema = z.enum([
   'short_lap',
   'long_lap',
   'lap_number',
+  'partial_lap',
+  'unsure_column',
 ]);
 export type DoubtCode = z.infer<typeof doubtCodeSchema>;
 

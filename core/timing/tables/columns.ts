@@ -1,0 +1,75 @@
+import { hasTimeCell, isSummaryRow, isTimeText, isWordText, parseLapNumber, parseNumber } from '../cells';
+import { getText, listColumnIndexes, listColumnTexts, listFilledTexts, type Grid, type Row } from '../grid';
+import { findRoleColumns } from '../headings';
+import { calculateShare, isPresent, listSteps } from '../sequences';
+import type { Table } from './splitTables';
+
+const STATUS_WORD = /\b(?:flag|caution|pit|out|in|dnf|dns|dq|n\/a|nan|page)\b/i;
+const MAX_LABEL_LENGTH = 120;
+
+/** True if the column mostly counts up, or mostly down, by one. */
+export function isCounterColumn(rows: Grid, columnIndex: number): boolean {
+  const texts = listColumnTexts(rows, columnIndex);
+  const numbers = texts.map(parseLapNumber).filter(isPresent);
+  const steps = listSteps(numbers);
+  const isCounting = [1, -1].some((direction) => calculateShare(steps, (step) => step === direction) >= 0.5);
+  return isCounting && numbers.length * 2 >= texts.length;
+}
+
+export function isTimeColumn(rows: Grid, columnIndex: number): boolean {
+  const texts = listColumnTexts(rows, columnIndex);
+  return calculateShare(texts, isTimeText) >= 0.5 && !isCounterColumn(rows, columnIndex);
+}
+
+export function isDataRow(row: Row, { roles }: Table): boolean {
+  if (hasTimeCell(row) || !row.some((cell) => isWordText(cell.text))) return true;
+  return row.some((cell, index) => ['lapTime', 'time'].includes(roles[index] ?? '') && parseNumber(cell.text) !== null);
+}
+
+export function listDataRows(table: Table): Row[] {
+  return table.rows.filter((row) => isDataRow(row, table) && (table.roles[0] === 'name' || !isSummaryRow(row)));
+}
+
+export function joinLabel(texts: readonly string[]): string {
+  return [...new Set(texts)].filter(Boolean).join(' ').slice(0, MAX_LABEL_LENGTH);
+}
+
+/** Returns the text of a row that may name a competitor, or `''` for a flag, status or summary row. */
+export function readCaption(row: Row): string {
+  const caption = joinLabel(listFilledTexts(row));
+  return STATUS_WORD.test(caption) || !isWordText(caption) ? '' : caption;
+}
+
+/** Returns the index of the lap number column, or -1. */
+export function findLapColumn(table: Table): number {
+  const rows = listDataRows(table);
+  const headedColumn = findRoleColumns(table.roles, 'lap', 'lapCount').find(
+    (index) => calculateShare(listColumnTexts(rows, index), (text) => parseLapNumber(text) !== null) >= 0.5,
+  );
+  const canCountLaps = (index: number) => ['index', 'car', null].includes(table.roles[index] ?? null);
+  return (
+    headedColumn ?? listColumnIndexes(rows).find((index) => canCountLaps(index) && isCounterColumn(rows, index)) ?? -1
+  );
+}
+
+export interface CompetitorColumns {
+  /** The column that tells competitors apart, or -1. A car number outranks a name, since drivers can share a car. */
+  keyColumn: number;
+  labelColumns: number[];
+}
+
+export function findCompetitorColumns(table: Table, lapColumn: number): CompetitorColumns {
+  const isUsable = (index: number) => index !== lapColumn && table.rows.some((row) => getText(row, index));
+  const isTeam = (index: number) => /^(?:team|[eé]quip)/i.test(getText(table.header, index));
+  const [carColumn] = [
+    ...findRoleColumns(table.roles, 'car'),
+    ...findRoleColumns(table.roles, 'index').filter((index) => !isCounterColumn(table.rows, index)),
+  ].filter(isUsable);
+  const nameColumns = findRoleColumns(table.roles, 'name').filter(isUsable);
+  const personColumns = nameColumns.filter((index) => !isTeam(index));
+  const columns = [carColumn, ...(personColumns.length > 0 ? personColumns : nameColumns).slice(0, 2)].filter(
+    isPresent,
+  );
+  const labelColumns = columns.length > 0 ? columns : findRoleColumns(table.roles, 'transponder').filter(isUsable);
+  return { keyColumn: labelColumns[0] ?? -1, labelColumns };
+}

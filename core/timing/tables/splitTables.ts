@@ -1,0 +1,91 @@
+import { hasTimeCell, isTimeText, isWordText, parseLapNumber, parseNumber } from '../cells';
+import { getText, listFilledTexts, type Grid, type Row } from '../grid';
+import { classifyHeading, findRoleColumns, type ColumnRole } from '../headings';
+import { findLapHeadings, isRulerText } from './lapHeadings';
+
+export interface Table {
+  /** The last text row above the header. It may name the competitor. */
+  title: Row;
+  /** Empty if the table has no header. */
+  header: Row;
+  roles: (ColumnRole | null)[];
+  /** Data rows, and the captions and summaries between them. */
+  rows: Row[];
+}
+
+const STANDALONE_ROLES: ColumnRole[] = ['lap', 'lapCount', 'lapTime', 'time'];
+const UNTIMED_ROLES: (ColumnRole | null)[] = ['name', 'car', 'position', 'lapCount'];
+
+function createTable(title: Row = [], header: Row = []): Table {
+  return { title, header, roles: header.map((cell) => classifyHeading(cell.text)), rows: [] };
+}
+
+/** Returns the number of recognized headings in `row`, or 0 if it is not a header. */
+export function scoreHeader(row: Row): number {
+  if (hasTimeCell(row)) return 0;
+  const roles = row.map((cell) => classifyHeading(cell.text));
+  const numberedCount = findLapHeadings(row).length + row.filter((cell) => isRulerText(cell.text)).length;
+  const score = numberedCount + roles.filter((role) => role && role !== 'other').length;
+  return score >= 2 || findRoleColumns(roles, ...STANDALONE_ROLES).length > 0 ? score : 0;
+}
+
+function hasValueCell(row: Row): boolean {
+  return row.some((cell) => parseNumber(cell.text) !== null || isTimeText(cell.text));
+}
+
+function getTrailingTextRow({ rows }: Table): Row | undefined {
+  const row = rows.at(-1);
+  return row && !hasTimeCell(row) && row.some((cell) => isWordText(cell.text)) ? row : undefined;
+}
+
+function isSameHeader(first: Row, second: Row): boolean {
+  return listFilledTexts(first).join() === listFilledTexts(second).join();
+}
+
+/** A time under a heading such as "Driver" means that another table has begun. */
+function isForeignRow(row: Row, table: Table): boolean {
+  return row.some(
+    ({ text }, index) =>
+      UNTIMED_ROLES.includes(table.roles[index] ?? null) &&
+      parseLapNumber(text) === null &&
+      isTimeText(text) &&
+      !isTimeText(getText(table.rows[0] ?? row, index)),
+  );
+}
+
+/** True if `textRow` has a word, such as a driver's name, for each of several times in `row`. */
+function isNameHeader(textRow: Row, row: Row): boolean {
+  const timeCount = row.filter((cell) => isTimeText(cell.text)).length;
+  return timeCount >= 2 && textRow.filter((cell) => /\p{L}/u.test(cell.text)).length >= timeCount;
+}
+
+/** Splits stacked tables. A header that repeats, as on each page of a report, continues its table. */
+export function splitTables(grid: Grid): Table[] {
+  let table = createTable();
+  let headerScore = 0;
+  let hasValues = false;
+  const tables = [table];
+
+  function startTable(title: Row | undefined, header: Row | undefined, score: number) {
+    table = createTable(title, header);
+    headerScore = score;
+    hasValues = false;
+    tables.push(table);
+  }
+
+  for (const row of grid) {
+    const score = scoreHeader(row);
+    if (score > 0) {
+      const isUnitsRow = !hasValues && score < headerScore;
+      if (!isUnitsRow && !isSameHeader(row, table.header)) startTable(getTrailingTextRow(table), row, score);
+      continue;
+    }
+    const textRow = headerScore === 0 ? getTrailingTextRow(table) : undefined;
+    if (isForeignRow(row, table) || (textRow && isNameHeader(textRow, row))) {
+      startTable(undefined, getTrailingTextRow(table), 0);
+    }
+    table.rows.push(row);
+    hasValues ||= hasValueCell(row);
+  }
+  return tables.filter(({ rows }) => rows.length > 0);
+}
