@@ -60,7 +60,10 @@ function createTransaction(
   return transaction;
 }
 
-export async function openDatabase(connection: SqliteConnection, dependencies: DatabaseDependencies): Promise<Database> {
+export async function openDatabase(
+  connection: SqliteConnection,
+  dependencies: DatabaseDependencies,
+): Promise<Database> {
   // Erased records must not stay readable in the file's free pages.
   await connection.execAsync('PRAGMA secure_delete = ON');
   await migrateDatabase(connection);

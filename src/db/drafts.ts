@@ -7,7 +7,10 @@ export async function loadDraft<Value = unknown>(reader: Reader, key: string): P
 }
 
 export function saveDraft(transaction: Transaction, key: string, value: unknown): Promise<void> {
-  return transaction.execute('drafts', 'INSERT OR REPLACE INTO drafts (key, value) VALUES (?, ?)', [key, JSON.stringify(value)]);
+  return transaction.execute('drafts', 'INSERT OR REPLACE INTO drafts (key, value) VALUES (?, ?)', [
+    key,
+    JSON.stringify(value),
+  ]);
 }
 
 export function deleteDraft(transaction: Transaction, key: string): Promise<void> {
