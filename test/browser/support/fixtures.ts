@@ -1,4 +1,6 @@
 import { test as base, type BrowserContext, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import type { KeyedRecord } from '@crossweight/core/sync/change';
+import { pushRecords } from '../../../dev/demoSeason/pushRecords';
 import { registerTestUser, type TestUser } from '../../support/users';
 
 interface Fixtures {
@@ -63,6 +65,11 @@ export const test = base.extend<Fixtures>({
 });
 
 export { expect };
+
+/** Stores `records` on the server. Call it before `openDevice`, whose first sync then brings them. */
+export function seedAccount(account: TestUser, records: readonly KeyedRecord[]): Promise<void> {
+  return pushRecords(test.info().project.use.baseURL!, account.token, records);
+}
 
 /** The visible screen. Use it before `getByText`, because screens underneath stay in the DOM. */
 export function getScreen(page: Page) {
