@@ -3,7 +3,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', 'scanner/worker': 'src/scanner/worker.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

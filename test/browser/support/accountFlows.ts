@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+import { TEST_PASSWORD } from '../../support/users';
+import { expect, pressButton, pressDialogButton, selectTab } from './fixtures';
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function expectSignInScreen(page: Page) {
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+}
+
+export async function submitSignIn(page: Page, email: string, password = TEST_PASSWORD) {
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(password);
+  await pressButton(page, 'Sign in');
+}
+
+/** Starts on Sign-in. */
+export async function submitRegistration(page: Page, email: string, password = TEST_PASSWORD) {
+  await pressButton(page, 'Create account');
+  await expect(page.getByRole('heading', { name: 'Create account' })).toBeVisible();
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(password);
+  await pressButton(page, 'Create account');
+}
+
+/** Starts on any screen with the tab bar. */
+export async function confirmAccountAction(page: Page, action: 'Sign out' | 'Delete account') {
+  await selectTab(page, 'Account');
+  await pressButton(page, action);
+  await pressDialogButton(page, action);
+}
