@@ -1,4 +1,11 @@
-import { formatRecordKey, type Change } from '@crossweight/core/sync/change';
+import {
+  formatRecordKey,
+  isSaveChange,
+  type Change,
+  type KeyedRecord,
+  type RecordFields,
+  type RecordKey,
+} from '@crossweight/core/sync/change';
 import { NetworkError } from '../../src/services/httpClient';
 import type { SharedDatabase } from '../../src/services/sharedDatabase';
 
@@ -6,7 +13,8 @@ const EPOCH = 'stand-in';
 
 export interface SyncStandIn extends SharedDatabase {
   /** Puts a server-authored record, such as a share, into the feed. */
-  publishChange(change: Change): void;
+  saveServerRecord(record: KeyedRecord): void;
+  findRecordData(key: RecordKey): RecordFields | null;
 }
 
 /** Keeps the latest write per record in memory. It serves one device, so no version is ever replaced. */
@@ -27,7 +35,11 @@ export function createSyncStandIn(isFailing: () => boolean): SyncStandIn {
   }
 
   return {
-    publishChange,
+    saveServerRecord: (record) => publishChange({ ...record, editedAt: lastTimestamp + 1 }),
+    findRecordData(key) {
+      const change = feed.get(formatRecordKey(key))?.change;
+      return change && isSaveChange(change) ? change.data : null;
+    },
     async pushChanges({ changes }) {
       assertReachable();
       changes.forEach(publishChange);

@@ -66,6 +66,8 @@ export async function openDatabase(
 ): Promise<Database> {
   // Erased records must not stay readable in the file's free pages.
   await connection.execAsync('PRAGMA secure_delete = ON');
+  // A search of fifty seasons reads 3 MB of index, more than the default cache of 2 MB.
+  await connection.execAsync('PRAGMA cache_size = -8000');
   await migrateDatabase(connection);
 
   const lock = createReadWriteLock();

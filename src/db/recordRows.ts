@@ -1,9 +1,8 @@
-import { summarizeLaps } from '@crossweight/core/laps/statistics';
-import type { Lap } from '@crossweight/core/records/lapSet';
 import { groupByType, type KeyedRecord, type RecordKey } from '@crossweight/core/sync/change';
 import { replaceUnstorableCharacters } from '@crossweight/core/sync/json';
 import { convertRecordToRow, RECORD_TABLES } from '@crossweight/core/sync/recordTables';
 import type { Transaction } from './database';
+import { deriveColumns } from './derivedColumns';
 
 // Rows travel as one JSON parameter per table: a statement per row is about 25 times slower through expo-sqlite.
 
@@ -19,17 +18,12 @@ export function serializeKeys(keys: readonly RecordKey[]): string {
   return JSON.stringify(keys.map((key) => [key.type, key.id]));
 }
 
-function buildRow({ type, id, data }: KeyedRecord): Record<string, unknown> {
-  const row = convertRecordToRow(type, id, data);
-  if (type !== 'lapSet') return row;
-  const { bestLapMs, lapCount, totalMs } = summarizeLaps(data.laps as Lap[]);
-  return { ...row, best_lap_ms: bestLapMs, lap_count: lapCount, total_ms: totalMs };
-}
-
 export async function writeRecordRows(transaction: Transaction, records: readonly KeyedRecord[]): Promise<void> {
   for (const [type, group] of groupByType(records)) {
     const table = RECORD_TABLES[type];
-    const rows = group.map(buildRow);
+    const rows = group.map((record) =>
+      Object.assign(convertRecordToRow(type, record.id, record.data), deriveColumns(record)),
+    );
     const columnNames = Object.keys(rows[0] ?? {});
     await transaction.execute(
       table.name,

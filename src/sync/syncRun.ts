@@ -36,8 +36,9 @@ export async function commitResponse(
 ): Promise<void> {
   await run.database.runTransaction(async (transaction) => {
     // Erasing the database changes deviceId. A late response must not refill it, perhaps under another account.
-    const { deviceId } = await getSyncState(transaction);
+    const { deviceId, cursor } = await getSyncState(transaction);
     if (run.signal?.aborted || deviceId !== run.state.deviceId) throw new SyncAbortedError('Signed out during a sync');
+    if (cursor !== run.state.cursor) throw new SyncAbortedError('The cursor was reset during a sync');
     await writeRows(transaction);
     await updateSyncState(transaction, statePatch);
   });
