@@ -11,10 +11,19 @@ export function buildDatabaseUrl(databaseName: string): string {
 
 export async function runAdminQuery(sql: string, values?: unknown[]): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString: ADMIN_DATABASE_URL, connectionTimeoutMillis: 10_000 });
-  await client.connect();
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.message || cause.code;
+    throw new Error(`Cannot connect to PostgreSQL (${reason}). Start it, or set DATABASE_URL to its address.`, {
+      cause,
+    });
+  });
   try {
     return await client.query(sql, values);
   } finally {
     await client.end();
   }
+}
+
+export async function createDatabase(databaseName: string): Promise<void> {
+  await runAdminQuery(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`);
 }

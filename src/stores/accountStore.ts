@@ -6,6 +6,7 @@ import { getSyncState, updateSyncState } from '../db/syncState';
 import { eraseDevice } from '../device/eraseDevice';
 import { getLocaleUnitPreferences } from '../device/localeUnits';
 import { deleteSignIn, loadSignIn, saveSignIn } from '../device/storedSignIn';
+import type { TokenSource } from '../services/httpClient';
 import { trackUnitPreferences } from './unitPreferencesStore';
 
 type AccountState =
@@ -58,3 +59,8 @@ export async function clearSignIn(): Promise<void> {
 export async function handleRejectedToken(token: string): Promise<void> {
   if (token === useAccountStore.getState().token) await clearSignIn();
 }
+
+export const accountTokenSource: TokenSource = {
+  getToken: () => useAccountStore.getState().token,
+  onTokenRejected: handleRejectedToken,
+};

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { buildDatabaseUrl, runAdminQuery } from '../../dev/postgres';
+import { buildDatabaseUrl, createDatabase, runAdminQuery } from '../../dev/postgres';
 
 export interface TestDatabase {
   name: string;
@@ -10,7 +10,7 @@ export interface TestDatabase {
 /** Creates an empty PostgreSQL database with a unique name. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `crossweight_test_${randomBytes(6).toString('hex')}`;
-  await runAdminQuery(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await createDatabase(name);
   return {
     name,
     url: buildDatabaseUrl(name),

@@ -13,3 +13,7 @@ export const PASSWORD_ATTEMPT_LIMIT: RateLimit = { name: 'password', limit: 10, 
 export const RESET_MAIL_LIMIT: RateLimit = { name: 'resetMail', limit: 5, windowSeconds: HOUR };
 /** Reset code guesses, per e-mail address. */
 export const RESET_ATTEMPT_LIMIT: RateLimit = { name: 'resetAttempt', limit: 10, windowSeconds: HOUR };
+/** Unknown or revoked share codes, per account. */
+export const WRONG_SHARE_CODE_LIMIT: RateLimit = { name: 'wrongShareCode', limit: 20, windowSeconds: 15 * MINUTE };
+/** New shares, per account. */
+export const SHARE_CREATION_LIMIT: RateLimit = { name: 'shareCreation', limit: 1_000, windowSeconds: 24 * HOUR };

@@ -32,6 +32,12 @@ export function createRateLimiter(pool: Pool, { name, limit, windowSeconds }: Ra
       await counter.consume(hashSecret(key), points).catch(throwRateLimitError);
     },
 
+    /** Throws `RateLimitError` if `key` has used up the limit. Consumes nothing. */
+    async assertPointsRemain(key: string): Promise<void> {
+      const state = await counter.get(hashSecret(key));
+      if (state?.remainingPoints === 0) throwRateLimitError(state);
+    },
+
     async resetCounter(key: string): Promise<void> {
       await counter.delete(hashSecret(key));
     },
