@@ -1,0 +1,3 @@
+export function canOfferPhoneApp(): boolean {
+  return window.matchMedia('(pointer: coarse)').matches;
+}
