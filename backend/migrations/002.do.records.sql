@@ -182,6 +182,8 @@ CREATE TABLE timing_uploads (
   kind text NOT NULL,
   status text NOT NULL,
   error text,
+  file_name text,
+  created_at text,
   extra jsonb,
   PRIMARY KEY (user_id, id),
   FOREIGN KEY (user_id, session_id) REFERENCES sessions ON DELETE CASCADE

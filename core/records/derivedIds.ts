@@ -23,3 +23,8 @@ export function deriveAdjustmentId(sessionId: string, fieldKey: string): string 
 export function deriveFrozenSetupId(weekendId: string): string {
   return uuidV5(`frozenSetup:${weekendId}`, NAMESPACE);
 }
+
+/** The id under which an import brings back a record whose own id can no longer be used. */
+export function deriveReplacementId(unusableId: string, parentIds: readonly string[]): string {
+  return uuidV5(['replacement', unusableId, ...parentIds].join(':'), NAMESPACE);
+}

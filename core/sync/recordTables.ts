@@ -86,7 +86,15 @@ const COLUMN_TYPES: { [Type in RecordType]: { [Field in keyof RecordData<Type>]?
     text: 'text',
   },
   lapSet: { sessionId: 'uuid', laps: 'json' },
-  timingUpload: { sessionId: 'uuid', fileKey: 'text', kind: 'text', status: 'text', error: 'text' },
+  timingUpload: {
+    sessionId: 'uuid',
+    fileKey: 'text',
+    kind: 'text',
+    status: 'text',
+    error: 'text',
+    fileName: 'text',
+    createdAt: 'text',
+  },
   assistRequest: {
     sessionId: 'uuid',
     setupId: 'uuid',

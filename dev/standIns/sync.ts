@@ -15,6 +15,7 @@ export interface SyncStandIn extends SharedDatabase {
   /** Puts a server-authored record, such as a share, into the feed. */
   saveServerRecord(record: KeyedRecord): void;
   findRecordData(key: RecordKey): RecordFields | null;
+  clearFeed(): void;
 }
 
 /** Keeps the latest write per record in memory. It serves one device, so no version is ever replaced. */
@@ -40,6 +41,7 @@ export function createSyncStandIn(isFailing: () => boolean): SyncStandIn {
       const change = feed.get(formatRecordKey(key))?.change;
       return change && isSaveChange(change) ? change.data : null;
     },
+    clearFeed: () => feed.clear(),
     async pushChanges({ changes }) {
       assertReachable();
       changes.forEach(publishChange);

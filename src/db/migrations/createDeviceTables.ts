@@ -24,8 +24,5 @@ CREATE TABLE replaced_versions (
 
 CREATE TABLE drafts (key TEXT PRIMARY KEY, value TEXT NOT NULL);
 
-CREATE TABLE upload_jobs (
-  id TEXT PRIMARY KEY, file_name TEXT NOT NULL, is_pending INTEGER NOT NULL, failure_code TEXT, reading TEXT,
-  created_at INTEGER NOT NULL
-);
+CREATE TABLE upload_jobs (id TEXT PRIMARY KEY, is_pending INTEGER NOT NULL, failure_code TEXT, reading TEXT);
 `;

@@ -58,7 +58,8 @@ CREATE TABLE lap_sets (
 CREATE INDEX lap_sets_by_session ON lap_sets (session_id, best_lap_ms, lap_count, total_ms);
 
 CREATE TABLE timing_uploads (
-  id TEXT PRIMARY KEY, session_id TEXT, file_key TEXT, kind TEXT, status TEXT, error TEXT, extra TEXT
+  id TEXT PRIMARY KEY, session_id TEXT, file_key TEXT, kind TEXT, status TEXT, error TEXT, file_name TEXT,
+  created_at TEXT, extra TEXT
 );
 CREATE INDEX timing_uploads_by_session ON timing_uploads (session_id);
 
