@@ -1,16 +1,20 @@
-import { formatValueParts, joinValueParts } from '../units/format';
+import { formatValue, formatValueParts, joinValueParts } from '../units/format';
 import type { UnitPreferences } from '../units/preferences';
 import type { SetupDifference } from './diff';
 
 type Change = Pick<SetupDifference, 'field' | 'from' | 'to'>;
 
-/** For example "9.5 → 8.5 psi"; only "8.5 psi" for a value recorded for the first time. */
-export function describeTransition({ field, from, to }: Change, preferences: UnitPreferences): string {
-  const toParts = formatValueParts(field, to, preferences);
-  if (from === undefined) return joinValueParts(toParts);
+/** `from`, with its unit only where that differs from the unit of `to`. */
+export function formatPreviousValue({ field, from, to }: Change, preferences: UnitPreferences): string {
   const fromParts = formatValueParts(field, from, preferences);
-  const fromText = fromParts.unit === toParts.unit ? fromParts.text : joinValueParts(fromParts);
-  return `${fromText} → ${joinValueParts(toParts)}`;
+  const toParts = formatValueParts(field, to, preferences);
+  return fromParts.unit === toParts.unit ? fromParts.text : joinValueParts(fromParts);
+}
+
+/** For example "9.5 → 8.5 psi"; only "8.5 psi" for a value recorded for the first time. */
+export function describeTransition(change: Change, preferences: UnitPreferences): string {
+  const toText = formatValue(change.field, change.to, preferences);
+  return change.from === undefined ? toText : `${formatPreviousValue(change, preferences)} → ${toText}`;
 }
 
 /** For example "RR cold pressure 9.5 → 8.5 psi". */

@@ -61,6 +61,10 @@ function getSymbol(value: number, scale: Scale): string {
   return value !== 0 && Math.abs(value) <= 1 ? singularSymbol : symbol;
 }
 
+export function getUnitSymbol(field: FieldSpec, preferences: UnitPreferences): string {
+  return field.type === 'number' ? getUnit(getScale(field, preferences).unit).symbol : '';
+}
+
 export function joinValueParts({ text, unit }: FormattedValue): string {
   return unit === '' || UNSPACED_SYMBOLS.test(unit) ? `${text}${unit}` : `${text} ${unit}`;
 }

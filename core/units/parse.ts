@@ -87,3 +87,9 @@ export function parseNumber(field: NumberSpec, text: string, preferences: UnitPr
     .filter(Number.isFinite);
   return storedValues.find((value) => isInRange(field, value)) ?? storedValues[0] ?? null;
 }
+
+/** Parses a number without sign or unit, such as "1,500" or "12 1/2". Returns `null` for any other text. */
+export function parsePlainNumber(text: string): number | null {
+  const { candidates, suffix } = parseMagnitude(normalizeText(text));
+  return suffix === '' ? (candidates.find(Number.isFinite) ?? null) : null;
+}

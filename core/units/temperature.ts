@@ -1,14 +1,13 @@
 import { defineNumber } from '../templates/fieldSpecs';
-import { formatInputText, formatValue } from './format';
+import { formatInputText, formatValue, getUnitSymbol } from './format';
 import { parseNumber } from './parse';
-import { getScale, type UnitPreferences } from './preferences';
-import { getUnit } from './units';
+import type { UnitPreferences } from './preferences';
 
 /** A session's air or track temperature, with the limits of the session record (−50 to 100 °C). */
 export const AMBIENT_TEMPERATURE = defineNumber('°F', [-58, 212], 1);
 
 export function getTemperatureSymbol(preferences: UnitPreferences): string {
-  return getUnit(getScale(AMBIENT_TEMPERATURE, preferences).unit).symbol;
+  return getUnitSymbol(AMBIENT_TEMPERATURE, preferences);
 }
 
 export function formatTemperature(celsius: number, preferences: UnitPreferences): string {

@@ -1,0 +1,12 @@
+import { listPinnedFields } from '@crossweight/core/setups/pinned';
+import type { Transaction } from '../database';
+import { getRecord } from '../records';
+
+export async function togglePinnedField(transaction: Transaction, vehicleId: string, fieldKey: string): Promise<void> {
+  const vehicle = await getRecord(transaction, 'vehicle', vehicleId);
+  const currentKeys = vehicle ? listPinnedFields(vehicle) : [];
+  const pinnedFields = currentKeys.includes(fieldKey)
+    ? currentKeys.filter((key) => key !== fieldKey)
+    : [...currentKeys, fieldKey];
+  await transaction.patchRecord('vehicle', vehicleId, { pinnedFields });
+}

@@ -1,0 +1,4 @@
+/** A device with a mouse also has a physical keyboard, so focusing an input covers nothing. */
+export function hasFinePointer(): boolean {
+  return false;
+}
