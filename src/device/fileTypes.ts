@@ -9,5 +9,5 @@ export interface PickedFile {
 export interface TextFile {
   name: string;
   mimeType: string;
-  content: string;
+  content: string | Uint8Array<ArrayBuffer>;
 }

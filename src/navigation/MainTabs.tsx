@@ -3,6 +3,7 @@ import {
   type BottomTabScreenProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { OfflineStrip } from '../components/sync/OfflineStrip';
 import { ScreenStack } from './ScreenStack';
 import { listTabStackRoutes } from './signedInRoutes';
 import { TabBar } from './TabBar';
@@ -16,7 +17,12 @@ function TabStack({ route }: BottomTabScreenProps<TabParams>) {
 }
 
 function renderTabBar(props: BottomTabBarProps) {
-  return <TabBar {...props} />;
+  return (
+    <>
+      <OfflineStrip />
+      <TabBar {...props} />
+    </>
+  );
 }
 
 export function MainTabs() {
