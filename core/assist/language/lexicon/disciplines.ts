@@ -1,0 +1,96 @@
+import type { Discipline } from '../../../templates/catalog';
+import { compileLexicon, type Lexicon } from '../patterns';
+import type { Term } from './terms';
+
+const MOTORCYCLE_LEXICON = compileLexicon<Term>([
+  [
+    'headshake',
+    `headshake, tank (slap|slapper), tankslapper, wobble, shimmy, weave, shake head, (bar|handlebar|front|head|steering) ~ (shake|slap|flap|wag|oscillate|twitch),
+    twitchy, (unstable|nervous|instability) ~ (speed|straight), LACK (high speed|straight line) stability`,
+  ],
+  [
+    'frontTuck',
+    `tuck, knife, fold, (fall|flop|drop) (in|into|to inside), (turn|tip|steer) in? too (fast|quick|quickly|sharp|sharply|much), oversteer (in|into)? corner`,
+  ],
+  [
+    'tight',
+    `stand up, sit up, lose front(?!GRIP), (climb|pop|jump|ride|come) (out of|over) (rut|berm), not stay in (rut|berm), not lean,
+    not in (rut|berm), climb out, (front|fork) (ride|sit|stay) too? high, chopper, not (settle|lay) (in|into|over)`,
+  ],
+  [
+    'lazy',
+    `(heavy|slow|sluggish|not) (to|on|in)? (tip|flick|lean|turn in|transition|steer), (steer|turn in|handle) too? heavy, (effort|muscle|wrestle|heavy) ~ (turn|steer|direction|corner|chicane|side to side|esses)`,
+  ],
+  [
+    'packing',
+    `pack (down|up)?, not (recover|extend|return), rebound too slow, (harsh|harsher|stiffer|lower|harder|worse) ~ (series|successive|consecutive|repeated|each) ~ BUMP?, dead`,
+  ],
+  [
+    'kicking',
+    `kick(?!out|start|sideways|side), buck, (throw|pitch|send) ~ (over bar|forward|out of seat), endo,
+    (rear|shock) ~ kick ~ (seat|up|over bar)`,
+  ],
+  ['swapping', `swap, (kick|hop|step|bounce|dance|deflect|go) ~ side to side, kick sideways`],
+  [
+    'unstable',
+    `back (in|into), rear ~ (lift|off ground|in air|come up), stoppie, EXCESS engine brake,
+    rear ~ light`,
+  ],
+  ['wallow', `pump, bounce, bouncy, see saw, seesaw`],
+  ['chatter', `hop, skip, judder`],
+  ['bottoming', `bottom(?!end|of), clank, metal to metal, (zip tie|o ring) ~ bottom`],
+  ['toppingOut', `(fork|shock|suspension|rear|front) ~ top out`],
+  ['noDrive', `highside, high side`],
+  [
+    'noseDown',
+    `(nose|front) (down|low|dive|drop|heavy) ~ (jump|air), (jump|fly|land) ~ (nose|front) (down|low|first|heavy)`,
+  ],
+  ['noseUp', `(nose|front) (up|high) ~ (jump|air), (jump|fly) ~ (nose|front) (up|high)`],
+  ['sagHigh', `EXCESS (rider|race|rear|front)? sag, sag too (much|high|big|deep|far)`],
+  ['sagLow', `lack (rider|race|rear|front)? sag, sag (lack|too (low|small))`],
+  [
+    'springSoft',
+    `spring ~ too (soft|light|weak), (no|lack) (free|static) sag, (free|static) sag (lack|too (low|small)), too heavy for, undersprung, preload ~ (maxed|max|maximum)`,
+  ],
+  [
+    'springStiff',
+    `spring ~ too (stiff|hard|heavy|firm), EXCESS (free|static) sag, (free|static) sag too (much|high|big), too light for, oversprung`,
+  ],
+  ['tireCold', `cold (tear|shear)`],
+  ['tireHot', `hot tear`],
+  ['harsh', `(skip|deflect|ping|ricochet) ~ BUMP`],
+  ['dive', `(front|fork) (ride|sit) too? (low|deep)`],
+]);
+
+const KART_LEXICON = compileLexicon<Term>([
+  [
+    'noLift',
+    `not (lift|unload|jack|pick up) ~ (inside|rear|wheel|lr), (inside|inner|lr) ~ not (to|enough)? (lift|unload|come|release|pick), not (inside|inner) ~ (lift|unload|up|off),
+    (sit|stay|run|too) flat(?!out), LACK ~ (lift|jack), (inside|inner) rear ~ (drag|scrub|stay|plant|drop|set down|come down)`,
+  ],
+  ['hop', `bounce, bouncy, skip, chatter, buck, EXCESS (lift|jack), lift ~ too (much|high)`],
+  ['boundUp', `(flat|dead|die) (off|on exit|out of|come)`],
+  ['edgy', `steering too? heavy, heavy steering`],
+  ['snap', `then ~ kick out?, (?<=push)kick`],
+]);
+
+const RC_LEXICON = compileLexicon<Term>([
+  [
+    'tractionRoll',
+    `roll over, rollover, tip over, (two|2) wheel(?!drive), bicycle, roll (in|on) ~ (corner|sweeper|carpet|chicane)`,
+  ],
+  [
+    'noseDown',
+    `nose (down|first|heavy), (nosedive|nose dive|dive) ~ (jump|air), lawn dart, land on nose, rear ~ kick ~ jump`,
+  ],
+  ['noseUp', `nose (up|high), parachute, (back flip|backflip), land ~ rear first`],
+  ['bottoming', `bottom, slap`],
+  ['loose', `hook(?!up), donut`],
+]);
+
+/** Searched before the shared lexicons, so that a discipline's meaning of a word wins a tie. */
+export const DISCIPLINE_LEXICONS: Partial<Record<Discipline, Lexicon<Term>>> = {
+  motorcycle: MOTORCYCLE_LEXICON,
+  kart: KART_LEXICON,
+  rc: RC_LEXICON,
+};

@@ -1,0 +1,94 @@
+type Rewrite = [pattern: RegExp, replacement: string];
+
+/** Applied before spelling correction, so that every word stands between spaces. */
+export const PUNCTUATION_REWRITES: Rewrite[] = [
+  [/['’`]/g, ''],
+  [/\bu\/s\b/g, 'understeer'],
+  [/\bo\/s\b/g, 'oversteer'],
+  [/\bw\/o\b/g, 'without'],
+  [/&/g, ' and '],
+  [/(\d),(\d{1,2})\s*bar\b/g, '$1.$2 bar'],
+  [/(\d)([a-z])/g, '$1 $2'],
+  [/[!?;\n]|\.(?!\d)/g, ' . '],
+  [/[,:()—–]| -+ /g, ' , '],
+  [/[^a-z0-9.,]+/g, ' '],
+  [/\b(go|com|gett|push|slid|spinn|hopp|turn|roll|plow|bounc|slick|dry|brak|bogg|hook|runn|stepp|wash)in\b/g, '$1ing'],
+];
+
+const VEHICLE = '(?:it|her|him|(?:the|my|this|our) (?:\\w+ )?(?:car|kart|bike|buggy|truck|chassis|thing|sprint|mod))';
+const GOAL_OBJECT = `(?: ${VEHICLE}(?: up)?| up(?: ${VEHICLE})?|(?= (?:on|in|off|(?:the |my )?(?:corner|entry|exit|middle|center))\\b))`;
+const NOT_A_TENDENCY =
+  '(?<!(?:wants|tends|starts|started|seems|begins|likes|tries) to |(?:it|car|kart) (?:will|would) )';
+
+/** Resolves ambiguities that depend on articles and inflections, which tokenizing then discards. */
+export const PHRASE_REWRITES: Rewrite[] = [
+  // A side effect that the racer wants to avoid is not a complaint.
+  [
+    /\b(?:without (?:hurt|mak|los|giv|kill|sacrific|upsett|affect|add|caus)ing|dont want (?:it|to (?:make|lose|hurt|get|end)))\b[^.,]*/g,
+    '',
+  ],
+  [/\b(?:hard|difficult|tough|tricky) to (?:drive|ride|control|handle)\b(?! off| out)/g, 'handful'],
+  [/\b(?:wont|cant|cannot|dont|doesnt|didnt|isnt|arent|wasnt|aint|wouldnt|couldnt|hasnt|havent)\b/g, 'not'],
+  [/\b(?:never|refuses? to|unable to|fails? to|no longer|barely|hardly|neither|nor)\b/g, 'not'],
+  [/\b(?:hard|harder|difficult|tough|reluctant|struggles?|struggling|impossible|a struggle|a fight) to\b/g, 'not'],
+  [/\b(?:trouble|difficulty|a hard time|problems?) (?=\w+ing\b)/g, 'not '],
+  [/\b(?:zero|without|not any|not much|very little|next to no)\b/g, 'no'],
+  [/\b(?:too little|not enough|insufficient|short (?:on|of)|lack of|loss of|not have enough)\b/g, 'lack'],
+  [/\bto (loose|tight|free|much|stiff|soft|hot|low|high)\b/g, 'too $1'],
+  [/\b(is|its|too|really|real|bit|little|very|way|super|gets?|getting|snaps?|breaks?|still|cars?) lose\b/g, '$1 loose'],
+  [/\blose (?=in\b|on\b|off\b|at\b|going|getting|coming|entry|exit|mid|through|out of|under)/g, 'loose '],
+  [/\b(under|on|hard|heavy|when|while|trail|late|the) break(ing|s)\b(?! loose| traction| away)/g, '$1 braking'],
+  [/\btyre/g, 'tire'],
+  [/\bcentre/g, 'center'],
+  [/\bplough/g, 'plow'],
+  [/\b(?:go )?cart\b/g, 'kart'],
+  [/\boutta\b/g, 'out of'],
+  [/\b(under|over) (steer|rev|heat|inflat|gear|rotat)/g, '$1$2'],
+  [/\b(head) (shak)|\b(wheel) (spin|stand)|\b(fish) (tail)|\b(hard) (pack)/g, '$1$2$3$4$5$6$7$8'],
+  [/\b(side|forward)bite\b/g, '$1 bite'],
+  [/\bmid(corner|turn)\b/g, 'mid corner'],
+  [/\bturnin\b/g, 'turn in'],
+  [/\b(?:left front|front left)\b/g, 'lf'],
+  [/\b(?:right front|front right)\b/g, 'rf'],
+  [/\b(?:left rear|rear left)\b/g, 'lr'],
+  [/\b(?:right rear|rear right)\b/g, 'rr'],
+  [/\b(?:(?:back|rear|tail|ass) ?end|the back(?! straight| ?stretch)|tail|ass|arse)\b/g, 'rear'],
+  [/\bback (?=tire|wheel|brake|step|slid|kick|comes|wants|gets|is |keeps|feels|breaks|snaps)/g, 'rear '],
+  [/\bfront ?end\b/g, 'front'],
+  [/\b(front|rear|nose) of (?:the|my) (?:car|kart|bike|buggy|truck)\b/g, '$1'],
+  [
+    /\b(the|a|every|each|in|into|of|off|through|fast|slow|tight|long|flat|speed|mid|both) turns?\b(?! in\b)/g,
+    '$1 corner',
+  ],
+  [/\bturns? (?:\d+|one|two|three|four)\b(?: (?:and )?(?:\d+|two|four)\b)?/g, 'corner'],
+  [/\b(?:bend|curve)s?\b/g, 'corner'],
+  [/\b(turn(?:s|ing)?) in (?=the\b|a\b|mid|center|slow |fast |tight |long |corner|high|low|ruts|flat)/g, '$1 at '],
+  [/\b(?:gett?(?:ing)?|going|coming|heading|driving|way|rolling) in\b(?! the (?:gas|throttle|mid|center))/g, 'entry'],
+  [
+    /\b(loose|tight|free|push|pushes|good|fine|great|ok) in(?= [.,]| and| but| then| loose| tight| free| on| ?$)/g,
+    '$1 entry',
+  ],
+  [/\b(loose|tight|free|good|fine|great|ok|and) out(?= [.,]| and| but| ?$)/g, '$1 exit'],
+  [/\b(?:to bike|biking|bikes? up|biked)\b/g, 'bicycle'],
+  [/\ba (?:lot|ton)\b(?! of)/g, 'too much'],
+  // "Help me tighten it up" reports a loose car; "it tightens up" reports a tight one.
+  [new RegExp(`${NOT_A_TENDENCY}\\b(?:tighten|(?<=to |i |we )snug)${GOAL_OBJECT}`, 'g'), 'loose'],
+  [new RegExp(`${NOT_A_TENDENCY}\\b(?:loosen|(?<=to |i |we |me |will |would )free)${GOAL_OBJECT}`, 'g'), 'tight'],
+  [
+    new RegExp(`\\bfree ${VEHICLE} up\\b|\\bneeds? (?:to be )?(?:freed|freeing|loosened|loosening)(?: up)?`, 'g'),
+    'tight',
+  ],
+  [/\bneeds? (?:to be )?(?:tightened|tightening)(?: up)?/g, 'loose'],
+  [new RegExp(`\\b(?:make|needs?|want)(?: ${VEHICLE})?(?: to be)?(?: a (?:bit|little))? tighter`, 'g'), 'loose'],
+  [
+    new RegExp(`\\b(?:make|needs?|want)(?: ${VEHICLE})?(?: to be)?(?: a (?:bit|little))? (?:looser|freer)`, 'g'),
+    'tight',
+  ],
+  [/\b(?:i|we|ive|weve) (?:tightened|loosened|freed)\b/g, 'changed'],
+  [/\b(?:wants?|wanted|wanting|tends?|tendency|tries|trying|starts?|started|starting|begins?|likes?|seems?) to\b/g, ''],
+  [/\b(?:kind|sort|lots?|bit|ton|tons|loads|heaps|bunch|touch) of\b/g, ''],
+  [/\b(?:looking for|could use|would like|id like|searching for)\b/g, 'need'],
+  [/\bbit\b/g, ''],
+  [/\ball (?:the )?way (?:through|a?round)(?! the (?:travel|stroke|middle|center))/g, 'everywhere'],
+  [/\b(?:used to|earlier|yesterday|previously)\b/g, 'was'],
+];

@@ -1,0 +1,32 @@
+import { PHRASE_REWRITES, PUNCTUATION_REWRITES } from './rewrites';
+import { correctSpelling } from './spelling';
+import { stemWord } from './stemming';
+
+/** Words that carry no meaning for the lexicon. Dropping them keeps its patterns short. */
+export const STOP_WORD_STEMS = new Set(
+  `a an the my our his her its it i im ive we me us this that these those is are am be been being has have had do
+  does did will would can could get feel seem keep really real very just little slightly somewhat pretty quite
+  super so kinda sorta still always also even like way bike car kart buggy thing any some all constantly
+  completely totally suddenly badly there theres their they them`
+    .split(/\s+/)
+    .map(stemWord),
+);
+
+/** Longer than any word of the lexicon. Bounds the cost of stemming arbitrary input. */
+const MAX_WORD_LENGTH = 24;
+
+function applyRewrites(text: string, rewrites: [RegExp, string][]): string {
+  return rewrites.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+}
+
+function splitWords(text: string): string[] {
+  return text.split(' ').filter((word) => word !== '' && word.length <= MAX_WORD_LENGTH);
+}
+
+/** Returns word stems, numbers, `,` and `.`. */
+export function tokenizeText(text: string): string[] {
+  const words = splitWords(applyRewrites(text.toLowerCase(), PUNCTUATION_REWRITES)).map(correctSpelling);
+  return splitWords(applyRewrites(words.join(' '), PHRASE_REWRITES))
+    .map(stemWord)
+    .filter((stem) => !STOP_WORD_STEMS.has(stem));
+}

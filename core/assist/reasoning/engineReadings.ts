@@ -1,0 +1,38 @@
+import type { SetupValues } from '../../records/fields';
+import { formatTemperature } from '../../units/temperature';
+import { findMotorTemperature } from '../language/measurements';
+import type { Complaint } from '../symptoms';
+import type { Sheet } from './sheet';
+import { convertTypedTemperature } from './typedTemperature';
+
+const MAX_MOTOR_C = 74;
+const MAX_KART_WATER_C = 68;
+const MAX_WATER_C = 110;
+
+function judgeTemperature(sheet: Sheet, subject: string, celsius: unknown, limit: number): Complaint[] {
+  if (typeof celsius !== 'number' || celsius <= limit) return [];
+  return [
+    { symptom: 'engineHot', observation: `The ${subject} reached ${formatTemperature(celsius, sheet.preferences)}.` },
+  ];
+}
+
+function judgeRevs({ values }: Sheet, { peak_rpm: peakRpm }: SetupValues): Complaint[] {
+  if (typeof peakRpm !== 'number' || typeof values.rev_limit !== 'number' || peakRpm < values.rev_limit) return [];
+  return [{ symptom: 'overRevving', observation: `Peak revs reached the limit of ${values.rev_limit} rpm.` }];
+}
+
+export function listEngineFindings(sheet: Sheet, readings: SetupValues, tokens: string[]): Complaint[] {
+  const typedDegrees = sheet.discipline === 'rc' ? findMotorTemperature(tokens) : undefined;
+  const motorCelsius =
+    typedDegrees === undefined ? readings.motor_temperature : convertTypedTemperature(sheet, typedDegrees);
+  return [
+    ...judgeTemperature(sheet, 'motor', motorCelsius, MAX_MOTOR_C),
+    ...judgeTemperature(
+      sheet,
+      'water',
+      readings.water_temperature,
+      sheet.discipline === 'kart' ? MAX_KART_WATER_C : MAX_WATER_C,
+    ),
+    ...judgeRevs(sheet, readings),
+  ];
+}
