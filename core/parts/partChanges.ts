@@ -4,13 +4,23 @@ import { calculateServicePeriod } from './servicePeriods';
 import type { SessionRun } from './sessionRun';
 import { buildUsage, hasUsage } from './usage';
 
-export const PART_ACTIONS = ['install', 'move', 'remove', 'rebuild'] as const;
-export type PartAction = (typeof PART_ACTIONS)[number];
+export type PartAction = 'install' | 'move' | 'remove' | 'rebuild';
 
-/** The earliest date for `action` that keeps the history in chronological order. */
-export function getEarliestActionDate(part: Part, action: PartAction): string | null {
-  if (action === 'rebuild') return part.rebuilds.at(-1)?.date ?? null;
-  return action === 'install' ? (part.pastInstalls.at(-1)?.end.date ?? null) : part.installDate;
+export function listPartActions(part: Part, isInstalled: boolean): PartAction[] {
+  const actions: PartAction[] = isInstalled ? ['remove', 'move', 'rebuild'] : ['rebuild', 'install'];
+  return actions.filter((action) => action !== 'rebuild' || !part.isTireSet);
+}
+
+/** The earliest date for `action` that keeps the history in chronological order. It is never after `today`. */
+export function getEarliestActionDate(part: Part, action: PartAction, today: string): string | null {
+  const date = {
+    install: part.pastInstalls.at(-1)?.end.date,
+    move: part.installDate,
+    remove: part.installDate,
+    rebuild: part.rebuilds.at(-1)?.date,
+  }[action];
+  if (!date) return null;
+  return date < today ? date : today;
 }
 
 export function removePart(part: Part, cutoff: Cutoff): Part {
@@ -45,11 +55,10 @@ interface VehicleRelease {
   /** Every session of the part, on any vehicle. */
   runs: readonly SessionRun[];
   today: string;
-  generateId: () => string;
 }
 
 /** Stores what the sessions of a vehicle contribute to each service period, before they are deleted with it. */
-export function releasePart(part: Part, { vehicle, runs, today, generateId }: VehicleRelease): Part {
+export function releasePart(part: Part, { vehicle, runs, today }: VehicleRelease): Part {
   const remainingRuns = runs.filter((run) => run.vehicleId !== vehicle.id);
   const addedUsage = [...part.addedUsage];
   for (let periodIndex = 0; periodIndex <= part.rebuilds.length; periodIndex += 1) {
@@ -58,7 +67,7 @@ export function releasePart(part: Part, { vehicle, runs, today, generateId }: Ve
     const after = calculateServicePeriod(part, remainingRuns, today, periodIndex).fromSessions;
     const usage = buildUsage((measure) => before[measure] - after[measure]);
     if (hasUsage(usage)) {
-      addedUsage.push({ ...usage, id: generateId(), date: today, periodIndex, note: '', deletedVehicle: vehicle });
+      addedUsage.push({ ...usage, date: today, periodIndex, note: '', deletedVehicle: vehicle });
     }
   }
   const releasedPart = part.vehicleId === vehicle.id ? removePart(part, { date: today, priorSessionIds: [] }) : part;

@@ -10,8 +10,7 @@ export interface ServicePeriod {
   fromSessions: Usage;
   added: Usage;
   total: Usage;
-  countedSessionCount: number;
-  /** Sessions that lack the figure that the part's life is measured in. */
+  /** Sessions without a lap count, or without lap times where life is measured in hours. */
   uncountedRuns: SessionRun[];
 }
 
@@ -38,7 +37,6 @@ export function calculateServicePeriod(
     fromSessions,
     added,
     total: sumUsage([starting, fromSessions, added]),
-    countedSessionCount: periodRuns.length - uncountedRuns.length,
     uncountedRuns,
   };
 }

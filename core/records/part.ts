@@ -29,7 +29,6 @@ const rebuildSchema = cutoffSchema.extend({ note: shortTextSchema.default('') })
 export type Rebuild = z.infer<typeof rebuildSchema>;
 
 const addedUsageSchema = z.object({
-  id: recordIdSchema,
   date: calendarDateSchema,
   /** The number of rebuilds that precede this usage. */
   periodIndex: countSchema,

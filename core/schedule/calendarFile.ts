@@ -6,7 +6,7 @@ const MS_PER_DAY = 86_400_000;
 /** Events store no end, and calendar apps draw an event without one too thin to read. */
 const EVENT_DURATION_MS = 3_600_000;
 
-interface CalendarContent {
+export interface CalendarContent {
   name: string;
   events: readonly ScheduleEvent[];
   weekends: readonly ScheduledWeekend[];

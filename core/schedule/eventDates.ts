@@ -1,9 +1,7 @@
 import dayjs from 'dayjs';
+import { addDays, toCalendarDate } from '../dates/calendarDates';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
 const MAINTENANCE_HOUR = 18;
-/** One year of weekly events. */
-export const MAX_OCCURRENCES = 53;
 
 /** A wall-clock reading in the device's time zone: `YYYY-MM-DD` and `HH:mm`. */
 export interface LocalDateTime {
@@ -17,11 +15,11 @@ export function convertToInstant({ date, time }: LocalDateTime): string {
 
 export function convertToLocal(instant: string): LocalDateTime {
   const local = dayjs(instant);
-  return { date: local.format(DATE_FORMAT), time: local.format('HH:mm') };
+  return { date: toCalendarDate(local), time: local.format('HH:mm') };
 }
 
-export function addDays(date: string, dayCount: number): string {
-  return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
+export function formatEventTime(instant: string): string {
+  return dayjs(instant).format('h:mm A');
 }
 
 export function countWeeklyOccurrences(firstDate: string, untilDate: string): number {

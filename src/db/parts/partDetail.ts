@@ -6,10 +6,10 @@ import type { Usage } from '@crossweight/core/parts/usage';
 import type { Part } from '@crossweight/core/records/part';
 import type { ScheduleEvent } from '@crossweight/core/records/scheduleEvent';
 import type { Session } from '@crossweight/core/records/session';
-import { convertToLocal } from '@crossweight/core/schedule/eventDates';
 import type { Reader } from '../database';
 import { serializeIds } from '../recordRows';
-import { getRecord, listRecords } from '../records';
+import { getRecord } from '../records';
+import { findUpcomingMaintenance } from '../schedule/scheduleQueries';
 import { PART_TABLES } from './partSummaries';
 import { listSessionRuns } from './sessionRuns';
 import { listVehicleChoices, type VehicleChoice } from './vehicleChoices';
@@ -21,6 +21,8 @@ export type UncountedSession = Pick<Session, 'id' | 'type' | 'label'> & { track:
 
 export interface PartDetail {
   part: Part;
+  /** `null` for a spare, and for a part whose vehicle no longer exists. */
+  vehicle: VehicleChoice | null;
   vehicles: VehicleChoice[];
   period: ServicePeriod;
   gauges: LifeGauge[];
@@ -48,15 +50,10 @@ export async function loadPartDetail(
   today: string,
   historyLimit: number,
 ): Promise<PartDetail | null> {
-  const [part, vehicles, events] = await Promise.all([
+  const [part, vehicles, upcomingMaintenance] = await Promise.all([
     getRecord(reader, 'part', partId),
     listVehicleChoices(reader),
-    listRecords(reader, 'scheduleEvent', {
-      where: 'part_id = ?',
-      parameters: [partId],
-      orderBy: 'date DESC',
-      limit: 1,
-    }),
+    findUpcomingMaintenance(reader, partId, today),
   ]);
   if (!part) return null;
   const allEntries = listHistoryEntries(part);
@@ -66,12 +63,13 @@ export async function loadPartDetail(
   const period = calculateServicePeriod(part, runs, today);
   return {
     part,
+    vehicle: vehicles.find(({ id }) => id === part.vehicleId) ?? null,
     vehicles,
     period,
     gauges: listLifeGauges(part, period.total, today),
     uncountedSessions: await listUncountedSessions(reader, period.uncountedRuns),
     history: entries.map((entry) => ({ entry, usage: calculateEntryUsage(part, entry, runs, today) })),
     hasMoreHistory: allEntries.length > entries.length,
-    upcomingMaintenance: events.find((event) => convertToLocal(event.date).date >= today) ?? null,
+    upcomingMaintenance,
   };
 }

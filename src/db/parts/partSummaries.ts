@@ -1,6 +1,6 @@
 import { compareGauges, listLifeGauges, type LifeGauge } from '@crossweight/core/parts/life';
 import { calculateServicePeriod } from '@crossweight/core/parts/servicePeriods';
-import { LIMIT_FIELDS, USAGE_MEASURES } from '@crossweight/core/parts/usage';
+import { LIMIT_FIELDS, USAGE_MEASURES, type Usage } from '@crossweight/core/parts/usage';
 import type { Part } from '@crossweight/core/records/part';
 import type { Reader } from '../database';
 import { listRecords } from '../records';
@@ -12,8 +12,9 @@ export interface PartSummary {
   part: Part;
   /** The most worn gauge, or `null` for a part without a limit. */
   gauge: LifeGauge | null;
-  /** `null` for a part whose only limit is a date. */
-  count: { laps: number; heatCycles: number; uncountedSessions: number } | null;
+  /** Excludes sessions for a part whose only limit is a date. */
+  usage: Usage;
+  uncountedSessionCount: number;
 }
 
 export interface PartWarning {
@@ -26,16 +27,16 @@ function hasUsageLimit(part: Part): boolean {
 }
 
 /** A harness stays installed for years, and a list has no use for its laps. */
-function isCountShown(part: Part): boolean {
+function needsSessions(part: Part): boolean {
   return part.isTireSet || part.expiryDate === null || hasUsageLimit(part);
 }
 
 export async function summarizeParts(reader: Reader, parts: readonly Part[], today: string): Promise<PartSummary[]> {
-  const runs = await listSessionRuns(reader, parts.filter(isCountShown));
+  const runs = await listSessionRuns(reader, parts.filter(needsSessions));
   return parts.map((part) => {
-    const { total, uncountedRuns } = calculateServicePeriod(part, runs, today);
-    const count = { laps: total.laps, heatCycles: total.heatCycles, uncountedSessions: uncountedRuns.length };
-    return { part, gauge: listLifeGauges(part, total, today)[0] ?? null, count: isCountShown(part) ? count : null };
+    const { total, uncountedRuns } = calculateServicePeriod(part, needsSessions(part) ? runs : [], today);
+    const [gauge = null] = listLifeGauges(part, total, today);
+    return { part, gauge, usage: total, uncountedSessionCount: uncountedRuns.length };
   });
 }
 

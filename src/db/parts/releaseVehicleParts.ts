@@ -1,5 +1,5 @@
+import { toCalendarDate } from '@crossweight/core/dates/calendarDates';
 import { releasePart } from '@crossweight/core/parts/partChanges';
-import dayjs from 'dayjs';
 import type { Transaction } from '../database';
 import { getRecord, listRecords } from '../records';
 import { listSessionRuns } from './sessionRuns';
@@ -8,7 +8,7 @@ import { listSessionRuns } from './sessionRuns';
 export async function releaseVehicleParts(
   transaction: Transaction,
   vehicleId: string,
-  today = dayjs().format('YYYY-MM-DD'),
+  today = toCalendarDate(Date.now()),
 ): Promise<void> {
   const vehicle = await getRecord(transaction, 'vehicle', vehicleId);
   if (!vehicle) return;
@@ -24,7 +24,6 @@ export async function releaseVehicleParts(
     vehicle: { id: vehicle.id, name: vehicle.name },
     runs: await listSessionRuns(transaction, parts, () => 0),
     today,
-    generateId: transaction.generateId,
   };
   for (const part of parts) await transaction.patchRecord('part', part.id, releasePart(part, release));
 }

@@ -3,6 +3,7 @@ import { listSessionWindows, mergeSessionWindows } from '@crossweight/core/parts
 import type { Part } from '@crossweight/core/records/part';
 import type { Reader } from '../database';
 import { serializeIds } from '../recordRows';
+import { loadSessionTimeline } from '../sessions/sessionTimeline';
 
 type RunTuple = [string, string, string, string | null, number | null, number | null, number | null];
 
@@ -18,16 +19,14 @@ const SELECT_ROWIDS_IN_WINDOWS = `
     AND weekends.start_date BETWEEN value ->> 'firstDate' AND value ->> 'lastDate'
   CROSS JOIN sessions ON sessions.weekend_id = weekends.id AND +sessions.date IS NULL`;
 
-const FROM_SESSIONS = `
-  FROM sessions
-  CROSS JOIN weekends ON weekends.id = sessions.weekend_id
-  LEFT JOIN lap_sets ON lap_sets.session_id = sessions.id`;
-
 // One JSON value crosses from SQLite to JavaScript much faster than thousands of rows.
 const SELECT_RUNS = `
   SELECT json_group_array(json_array(
     sessions.id, vehicle_id, COALESCE(date, start_date), tire_set_id, laps_run, lap_count, total_ms
-  )) AS runs ${FROM_SESSIONS}
+  )) AS runs
+  FROM sessions
+  CROSS JOIN weekends ON weekends.id = sessions.weekend_id
+  LEFT JOIN lap_sets ON lap_sets.session_id = sessions.id
   WHERE sessions.rowid IN (
     ${SELECT_ROWIDS_IN_WINDOWS}
     UNION ALL
@@ -57,17 +56,16 @@ export async function listSessionRuns(
     }));
 }
 
-export const DAY_SESSION_TABLES = ['sessions', 'weekends', 'lap_sets', 'feedbacks'] as const;
-
 /** One vehicle's sessions on `date`, in running order. */
-export async function listDaySessions(reader: Reader, vehicleId: string | null, date: string): Promise<DaySession[]> {
-  const rows = await reader.queryRows<Omit<DaySession, 'hasRun'> & { hasRun: number | null }>(
-    `SELECT sessions.id, sessions.type, label,
-       laps_run IS NOT NULL OR sessions.best_lap_ms IS NOT NULL OR finish_position IS NOT NULL OR lap_count > 0
-         OR EXISTS (SELECT 1 FROM feedbacks WHERE feedbacks.session_id = sessions.id) AS hasRun
-     ${FROM_SESSIONS} WHERE sessions.rowid IN (${SELECT_ROWIDS_IN_WINDOWS})
-     ORDER BY start_date, weekends.id, "order", sessions.id`,
+export async function listDaySessions(reader: Reader, vehicleId: string, date: string): Promise<DaySession[]> {
+  const rows = await reader.queryRows<{ id: string; weekendId: string }>(
+    `SELECT id, weekend_id AS weekendId FROM sessions WHERE rowid IN (${SELECT_ROWIDS_IN_WINDOWS})`,
     [JSON.stringify([{ vehicleId, firstDate: date, lastDate: date }])],
   );
-  return rows.map((row) => ({ ...row, hasRun: row.hasRun === 1 }));
+  const weekendIds = [...new Set(rows.map(({ weekendId }) => weekendId))].sort();
+  const timelines = await Promise.all(weekendIds.map((weekendId) => loadSessionTimeline(reader, weekendId)));
+  return timelines
+    .flatMap((timeline) => timeline?.entries ?? [])
+    .filter(({ session }) => rows.some(({ id }) => id === session.id))
+    .map(({ session: { id, type, label }, hasRun }) => ({ id, type, label, hasRun }));
 }

@@ -1,7 +1,7 @@
+import { addDays, toCalendarDate } from '@crossweight/core/dates/calendarDates';
 import type { Part } from '@crossweight/core/records/part';
 import type { ScheduleEvent } from '@crossweight/core/records/scheduleEvent';
 import { buildAgenda, type AgendaItem, type ScheduledWeekend } from '@crossweight/core/schedule/agenda';
-import { addDays, convertToLocal } from '@crossweight/core/schedule/eventDates';
 import { getMonthRange, type DateRange } from '@crossweight/core/schedule/months';
 import { planReminders, type PlannedReminder } from '@crossweight/core/schedule/reminderPlan';
 import type { Reader } from '../database';
@@ -23,7 +23,7 @@ async function listEventsInRange(reader: Reader, { firstDate, lastDate }: DateRa
     parameters: [addDays(firstDate, -OFFSET_MARGIN_DAYS), addDays(lastDate, OFFSET_MARGIN_DAYS + 1)],
   });
   return events.filter((event) => {
-    const { date } = convertToLocal(event.date);
+    const date = toCalendarDate(event.date);
     return firstDate <= date && date <= lastDate;
   });
 }
@@ -71,10 +71,31 @@ export async function loadEventDetail(reader: Reader, eventId: string): Promise<
   return { event, followingCount: followingEvents.length, weekend, part };
 }
 
-export async function loadReminderPlan(reader: Reader, now: number): Promise<PlannedReminder[]> {
+export async function findUpcomingMaintenance(
+  reader: Reader,
+  partId: string,
+  today: string,
+): Promise<ScheduleEvent | null> {
   const events = await listRecords(reader, 'scheduleEvent', {
-    where: 'date >= ? AND reminder_minutes IS NOT NULL',
-    parameters: [addDays(new Date(now).toISOString().slice(0, 10), -OFFSET_MARGIN_DAYS)],
+    where: 'part_id = ?',
+    parameters: [partId],
+    orderBy: 'date DESC',
+    limit: 1,
   });
-  return planReminders(events, now);
+  return events.find(({ date }) => toCalendarDate(date) >= today) ?? null;
+}
+
+function listEventsWithReminders(reader: Reader, today: string): Promise<ScheduleEvent[]> {
+  return listRecords(reader, 'scheduleEvent', {
+    where: 'date >= ? AND reminder_minutes IS NOT NULL',
+    parameters: [addDays(today, -OFFSET_MARGIN_DAYS)],
+  });
+}
+
+export async function hasUpcomingReminder(reader: Reader, today: string): Promise<boolean> {
+  return (await listEventsWithReminders(reader, today)).some(({ date }) => toCalendarDate(date) >= today);
+}
+
+export async function loadReminderPlan(reader: Reader, now: number): Promise<PlannedReminder[]> {
+  return planReminders(await listEventsWithReminders(reader, toCalendarDate(now)), now);
 }

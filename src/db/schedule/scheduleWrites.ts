@@ -1,3 +1,4 @@
+import { toCalendarDate } from '@crossweight/core/dates/calendarDates';
 import { MAX_NAME_LENGTH } from '@crossweight/core/records/fields';
 import type { RecordData, RecordInput } from '@crossweight/core/records/recordTypes';
 import {
@@ -8,34 +9,34 @@ import {
 } from '@crossweight/core/schedule/eventDates';
 import type { Transaction } from '../database';
 import { getRecord } from '../records';
-import { listFollowingEvents } from './scheduleQueries';
+import { findUpcomingMaintenance, listFollowingEvents } from './scheduleQueries';
 
 export type SeriesScope = 'single' | 'following';
 
-/** Creates the event, and one more each week through `repeatUntil`. Returns the id of the first. */
+/** Creates the event, and one more each week through `repeatUntil`. Returns their ids. */
 export async function createEvents(
   transaction: Transaction,
   data: RecordInput<'scheduleEvent'>,
   repeatUntil: string | null = null,
-): Promise<string> {
-  const firstId = transaction.generateId();
+): Promise<string[]> {
   const dates = repeatUntil === null ? [data.date] : listWeeklyInstants(convertToLocal(data.date), repeatUntil);
   const seriesId = dates.length > 1 ? transaction.generateId() : null;
-  await transaction.saveRecords(
-    dates.map((date, index) => ({
-      type: 'scheduleEvent',
-      id: index === 0 ? firstId : transaction.generateId(),
-      data: { ...data, date, seriesId },
-    })),
-  );
-  return firstId;
+  const records = dates.map((date) => ({
+    type: 'scheduleEvent' as const,
+    id: transaction.generateId(),
+    data: { ...data, date, seriesId },
+  }));
+  await transaction.saveRecords(records);
+  return records.map(({ id }) => id);
 }
 
-export function createMaintenanceEvent(
+/** Does nothing when the part already has an upcoming maintenance event. */
+export async function createMaintenanceEvent(
   transaction: Transaction,
   { partId, title, now }: { partId: string; title: string; now: number },
-): Promise<string> {
-  return createEvents(transaction, {
+): Promise<void> {
+  if (await findUpcomingMaintenance(transaction, partId, toCalendarDate(now))) return;
+  await createEvents(transaction, {
     title: title.slice(0, MAX_NAME_LENGTH),
     type: 'maintenance',
     date: getMaintenanceInstant(now),

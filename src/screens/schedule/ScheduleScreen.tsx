@@ -1,12 +1,108 @@
+import { formatDateWithWeekday } from '@crossweight/core/dates/calendarDates';
+import { isOnDate } from '@crossweight/core/schedule/agenda';
+import { getMonth, getMonthRange, getSeasonRange } from '@crossweight/core/schedule/months';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { FloatingAddButton } from '../../components/common/FloatingAddButton';
+import { ListContent } from '../../components/common/ListContent';
+import { MessageView } from '../../components/common/MessageView';
+import { PillButton } from '../../components/common/PillButton';
+import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { ScrollContent } from '../../components/common/ScrollContent';
+import { Column, Row } from '../../components/common/Stack';
+import { AgendaCard } from '../../components/schedule/AgendaCard';
+import { AlertAccessNotice } from '../../components/schedule/AlertAccessNotice';
+import { MonthGrid } from '../../components/schedule/MonthGrid';
+import { MonthSwitcher } from '../../components/schedule/MonthSwitcher';
+import { AGENDA_TABLES, hasUpcomingReminder, loadMonthAgenda, loadSchedule } from '../../db/schedule/scheduleQueries';
+import { saveCalendarFile } from '../../device/calendarExport';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useDatabase } from '../../hooks/useDatabase';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSync } from '../../hooks/useSync';
+import type { ScreenProps } from '../../navigation/types';
+import { showSnackbar } from '../../stores/snackbarStore';
+import { space } from '../../theme/tokens';
 
-export function ScheduleScreen() {
-  const { t } = useTranslation();
+export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
+  const { t } = useTranslation('schedule');
+  const database = useDatabase();
+  const today = useToday();
+  const { refresh } = useSync();
+  const [month, setMonth] = useState(getMonth(today));
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const query = useLiveQuery(AGENDA_TABLES, loadMonthAgenda, month);
+  const hasReminders = useLiveQuery(['schedule_events'], hasUpcomingReminder, today).data;
+  const monthItems = query.data ?? [];
+  const year = month.slice(0, 4);
+  const defaultDate = month === getMonth(today) ? today : getMonthRange(month).firstDate;
+
+  function showMonth(nextMonth: string) {
+    setMonth(nextMonth);
+    setSelectedDate(null);
+  }
+
+  async function exportSeason() {
+    const { events, weekends } = await loadSchedule(database, getSeasonRange(year));
+    if (events.length + weekends.length === 0) showSnackbar(t('export.empty', { year }));
+    else await saveCalendarFile(year, { name: t('export.calendarName', { year }), events, weekends });
+  }
+
   return (
-    <ScreenLayout title={t('tabs.ScheduleTab')} isTabRoot>
-      <ScrollContent />
+    <ScreenLayout
+      title={t('title')}
+      isTabRoot
+      actions={[{ icon: 'share-outline', label: t('export.action', { year }), onPress: exportSeason }]}
+    >
+      <ListContent
+        data={monthItems.filter((item) => selectedDate === null || isOnDate(item, selectedDate))}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <AgendaCard item={item} today={today} />}
+        ListHeaderComponent={
+          <Column gap="xs" style={styles.header}>
+            {hasReminders && <AlertAccessNotice />}
+            <MonthSwitcher month={month} currentMonth={getMonth(today)} onChange={showMonth} />
+            <MonthGrid
+              month={month}
+              today={today}
+              items={monthItems}
+              selectedDate={selectedDate}
+              onSelectDate={setSelectedDate}
+            />
+            {selectedDate !== null && (
+              <Row isSpread>
+                <AppText variant="label" role="heading">
+                  {formatDateWithWeekday(selectedDate, today)}
+                </AppText>
+                <PillButton variant="link" label={t('month.showAll')} onPress={() => setSelectedDate(null)} />
+              </Row>
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (
+              <MessageView
+                icon="calendar-outline"
+                title={t(selectedDate ? 'month.emptyDay' : 'month.emptyMonth')}
+                message={t('month.emptyMessage')}
+              />
+            )}
+          </QueryView>
+        }
+        onRefresh={refresh}
+        hasFloatingButton
+      />
+      <FloatingAddButton
+        label={t('addEvent')}
+        onPress={() => navigation.navigate('EventForm', { date: selectedDate ?? defaultDate })}
+      />
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.sm },
+});
