@@ -14,6 +14,7 @@ export interface LapStreak {
   firstLapNumber: number;
   lastLapNumber: number;
   totalMs: number;
+  averageMs: number;
 }
 
 export interface LapStatistics {
@@ -44,7 +45,12 @@ function findBestStreak(laps: readonly LapTime[]): LapStreak | null {
       .filter((lap, offset) => lap.lapNumber === lapNumber + offset);
     const totalMs = sumLapTimes(streak);
     if (streak.length === STREAK_LENGTH && (!bestStreak || totalMs < bestStreak.totalMs)) {
-      bestStreak = { firstLapNumber: lapNumber, lastLapNumber: lapNumber + STREAK_LENGTH - 1, totalMs };
+      bestStreak = {
+        firstLapNumber: lapNumber,
+        lastLapNumber: lapNumber + STREAK_LENGTH - 1,
+        totalMs,
+        averageMs: Math.round(totalMs / STREAK_LENGTH),
+      };
     }
   }
   return bestStreak;

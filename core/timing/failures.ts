@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 export const timingFailureCodeSchema = z.enum([
-  'no_laps',
   'file_too_large',
   'too_many_rows',
   'decimal_comma',
@@ -26,3 +25,6 @@ export class TimingError extends Error {
     this.code = code;
   }
 }
+
+/** Stored as an upload's `error`, and returned by the API. */
+export const NO_LAPS_MESSAGE = 'No lap times found; enter them manually';

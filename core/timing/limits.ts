@@ -1,5 +1,6 @@
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
-export const MAX_IMAGE_PIXELS = 50_000_000;
+/** A nominal 50-megapixel phone camera gives slightly more than 50 million pixels. */
+export const MAX_IMAGE_PIXELS = 52_000_000;
 /** Counts the cells that are kept; a logger's samples inside a lap are discarded while parsing. */
 export const MAX_CELL_COUNT = 2_000_000;
 export const MAX_ROW_COUNT = 100_000;

@@ -1,9 +1,8 @@
-import type { TimingFailureCode } from '@crossweight/core/timing/failures';
+import { NO_LAPS_MESSAGE, type TimingFailureCode } from '@crossweight/core/timing/failures';
 import type { DoubtCode, TimingReading } from '@crossweight/core/timing/reading';
 import { ApiError } from '../errors';
 
 const FAILURES: Record<TimingFailureCode, [status: number, message: string]> = {
-  no_laps: [200, 'No lap times found; enter them manually'],
   file_too_large: [413, 'The file exceeds 50 MB; export a single session'],
   too_many_rows: [413, 'The file has too many rows; export a single session, with its lap numbers'],
   decimal_comma: [422, 'Commas are both the delimiter and the decimal mark; save the file with semicolons'],
@@ -11,7 +10,7 @@ const FAILURES: Record<TimingFailureCode, [status: number, message: string]> = {
   pdf: [415, 'The file is a PDF; upload its text as CSV, or a screenshot as a photo'],
   binary_file: [415, 'The file is not a text table; export it as CSV, or upload an image with kind "photo"'],
   corrupt_image: [415, 'The image cannot be decoded; retake it, or upload a JPEG, PNG or WebP file'],
-  image_too_large: [413, 'The image exceeds 50 megapixels; crop or resize it'],
+  image_too_large: [413, 'The image exceeds 52 megapixels; crop or resize it'],
   quota_exceeded: [413, 'The storage quota of 1 GB is used up; delete old timing uploads'],
   scanner_busy: [503, 'The scanner is busy; retry shortly'],
   scan_timeout: [503, 'The scan timed out; crop the image to the lap times and retry'],
@@ -40,5 +39,5 @@ export function buildUploadResponse(id: string, reading: TimingReading) {
     laps: laps.map((lap) => ({ ...lap, doubt: lap.doubt && DOUBT_MESSAGES[lap.doubt] })),
   }));
   if (runs.length > 0) return { id, status: 'review', runs, reading };
-  return { id, status: 'failed', error: FAILURES.no_laps[1], runs, reading };
+  return { id, status: 'failed', error: NO_LAPS_MESSAGE, runs, reading };
 }
