@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import { RECORD_TYPES, type RecordType } from '../records/recordTypes';
 
 export const MAX_CHANGES_PER_PUSH = 2_000;
@@ -41,11 +42,5 @@ export function formatRecordKey({ type, id }: RecordKey): string {
 }
 
 export function groupByType<Item extends { type: RecordType }>(items: readonly Item[]): Map<RecordType, Item[]> {
-  const groups = new Map<RecordType, Item[]>();
-  for (const item of items) {
-    const group = groups.get(item.type);
-    if (group) group.push(item);
-    else groups.set(item.type, [item]);
-  }
-  return groups;
+  return groupBy(items, (item) => item.type);
 }

@@ -1,9 +1,10 @@
 import { createSampleRecords } from '../../test/support/sampleRecords';
 import { startTestServer, type TestServer } from '../../test/support/server';
 import { buildSave, pullChanges, pushChanges } from '../../test/support/syncApi';
-import { createSyncDevice, dumpRecords, type SyncDevice } from '../../test/support/syncDevice';
+import { createSyncDevice, type SyncDevice } from '../../test/support/syncDevice';
 import { registerTestUser, type TestUser } from '../../test/support/users';
 import { eraseDatabase } from '../db/database';
+import { loadNotebook } from '../db/export/loadNotebook';
 import { getRecord } from '../db/records';
 import { countUnsentChanges } from '../db/sync/queue';
 import { discardRejectedChange, listRejectedRecords } from '../db/sync/rejectedRecords';
@@ -51,7 +52,7 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 test('a second device receives every record', async () => {
-  expect(await dumpRecords(tablet.database)).toEqual(await dumpRecords(phone.database));
+  expect(await loadNotebook(tablet.database)).toEqual(await loadNotebook(phone.database));
 });
 
 test('edits in turn are no conflict', async () => {
@@ -147,7 +148,8 @@ test('a rejected record is kept with its reason and blocks no other', async () =
 
   await syncInOrder(phone, tablet);
 
-  expect(await listRejectedRecords(phone.database)).toMatchObject([{ code: 'read_only', data: foreignUser.data }]);
+  expect(await listRejectedRecords(phone.database)).toMatchObject([{ id: foreignUser.id, code: 'read_only' }]);
+  expect(await getRecord(phone.database, 'user', foreignUser.id)).toMatchObject(foreignUser.data);
   expect(await readNotes(tablet)).toBe('accepted');
 });
 
@@ -161,7 +163,7 @@ test("discarding a rejected change brings back the server's version", async () =
   await phone.database.runTransaction((transaction) => discardRejectedChange(transaction, vehicle));
   await phone.sync();
 
-  expect(await dumpRecords(phone.database)).toEqual(await dumpRecords(tablet.database));
+  expect(await loadNotebook(phone.database)).toEqual(await loadNotebook(tablet.database));
 });
 
 test('a 401 keeps the queue', async () => {

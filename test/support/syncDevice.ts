@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { RECORD_TYPES } from '@crossweight/core/records/recordTypes';
-import { openDatabase, type Database, type Reader } from '../../src/db/database';
-import { listRecords } from '../../src/db/records';
+import { openDatabase, type Database } from '../../src/db/database';
 import { createHttpClient } from '../../src/services/httpClient';
 import { createSharedDatabaseClient, type SharedDatabase } from '../../src/services/sharedDatabase';
 import { runSync } from '../../src/sync/engine';
@@ -40,12 +38,4 @@ export async function createSyncDevice(
     sync: (overrides) => runSync({ database, getCurrentTime, sharedDatabase: { ...sharedDatabase, ...overrides } }),
     close: connection.close,
   };
-}
-
-/** Every live record by type, in id order. */
-export async function dumpRecords(reader: Reader) {
-  const entries = await Promise.all(
-    RECORD_TYPES.map(async (type) => [type, await listRecords(reader, type, { orderBy: 'id' })] as const),
-  );
-  return Object.fromEntries(entries);
 }

@@ -1,7 +1,7 @@
+import { loadNotebook } from '../../src/db/export/loadNotebook';
 import { countUnsentChanges } from '../../src/db/sync/queue';
 import { listReplacedVersions } from '../../src/db/sync/replacedVersions';
 import { startTestServer, type TestServer } from '../support/server';
-import { dumpRecords } from '../support/syncDevice';
 import { registerTestUser } from '../support/users';
 import { generateSteps } from './modelSteps';
 import { findTypedTexts, Simulation } from './simulation';
@@ -36,10 +36,10 @@ test.each(seeds)('three devices converge and lose nothing that was typed (seed %
 
   const newDevice = await simulation.addDevice();
   await newDevice.sync();
-  const serverRecords = await dumpRecords(newDevice.database);
+  const serverRecords = await loadNotebook(newDevice.database);
   for (const { database } of simulation.devices) {
     expect(await countUnsentChanges(database)).toBe(0);
-    expect(await dumpRecords(database)).toEqual(serverRecords);
+    expect(await loadNotebook(database)).toEqual(serverRecords);
   }
   const survivingTexts = findTypedTexts([serverRecords, replacedVersions]);
   expect([...simulation.expectedTexts].filter((text) => !survivingTexts.includes(text))).toEqual([]);

@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
+import { loadNotebook } from '../../src/db/export/loadNotebook';
 import { listReplacedVersions } from '../../src/db/sync/replacedVersions';
 import { createSampleRecords } from '../support/sampleRecords';
 import { startTestServer, type TestServer } from '../support/server';
 import { createTestDatabase } from '../support/serverDatabase';
 import { startServerProcess } from '../support/serverProcess';
-import { connectSharedDatabase, createSyncDevice, dumpRecords, type SyncDevice } from '../support/syncDevice';
+import { connectSharedDatabase, createSyncDevice, type SyncDevice } from '../support/syncDevice';
 import { registerTestUser } from '../support/users';
 
 let server: TestServer;
@@ -34,7 +35,7 @@ async function saveSampleRecords({ database }: SyncDevice) {
 async function dumpServerRecords(serverUrl = server.url) {
   const device = await createSyncDevice(serverUrl, token);
   await device.sync();
-  return dumpRecords(device.database);
+  return loadNotebook(device.database);
 }
 
 /** A second server, in its own process, on the same database. */
@@ -69,9 +70,9 @@ test('killing the server mid-push loses nothing and stores no half of the push',
   const secondServer = await startSecondServer();
   await saveSampleRecords(phone);
   await phone.sync(secondServer.sharedDatabase);
-  const acknowledgedRecords = await dumpRecords(phone.database);
+  const acknowledgedRecords = await loadNotebook(phone.database);
   await saveSampleRecords(phone);
-  const allRecords = await dumpRecords(phone.database);
+  const allRecords = await loadNotebook(phone.database);
 
   await interruptPush(
     () => phone.sync(secondServer.sharedDatabase),
@@ -86,7 +87,7 @@ test('killing the server mid-push loses nothing and stores no half of the push',
 test('a server whose database connection drops mid-push accepts the retry', async () => {
   const { sharedDatabase } = await startSecondServer();
   await saveSampleRecords(phone);
-  const expected = await dumpRecords(phone.database);
+  const expected = await loadNotebook(phone.database);
 
   const error = await interruptPush(
     () => phone.sync(sharedDatabase),
@@ -110,7 +111,7 @@ test('two servers on one database give their devices the same notebook', async (
 
   const expected = await dumpServerRecords();
   expect(expected.vehicle).toHaveLength(10);
-  for (const device of devices) expect(await dumpRecords(device.database)).toEqual(expected);
+  for (const device of devices) expect(await loadNotebook(device.database)).toEqual(expected);
 });
 
 test('the backup and restore of docs/sync.md loses nothing that a device holds', async () => {
@@ -125,7 +126,7 @@ test('the backup and restore of docs/sync.md loses nothing that a device holds',
     await transaction.deleteRecord('session', session.id);
   });
   await phone.sync();
-  const expected = await dumpRecords(phone.database);
+  const expected = await loadNotebook(phone.database);
 
   const database = await createTestDatabase();
   cleanups.push(database.drop);
@@ -136,6 +137,6 @@ test('the backup and restore of docs/sync.md loses nothing that a device holds',
   for (const device of [phone, staleTablet]) await device.sync(connectSharedDatabase(restoredServer.url, token));
 
   expect(await dumpServerRecords(restoredServer.url)).toEqual(expected);
-  expect(await dumpRecords(staleTablet.database)).toEqual(expected);
+  expect(await loadNotebook(staleTablet.database)).toEqual(expected);
   expect(await listReplacedVersions(staleTablet.database)).toEqual([]);
 });

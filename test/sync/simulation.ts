@@ -1,10 +1,11 @@
 import type { RecordFields } from '@crossweight/core/sync/change';
 import type { Reader } from '../../src/db/database';
+import { loadNotebook } from '../../src/db/export/loadNotebook';
 import { listReplacedVersions } from '../../src/db/sync/replacedVersions';
 import { NetworkError } from '../../src/services/httpClient';
 import type { SharedDatabase } from '../../src/services/sharedDatabase';
 import type { TestServer } from '../support/server';
-import { createSyncDevice, dumpRecords, type SyncDevice } from '../support/syncDevice';
+import { createSyncDevice, type SyncDevice } from '../support/syncDevice';
 import type { TestUser } from '../support/users';
 import { backUpAccount } from './accountBackup';
 import { performUserAction, type UserAction } from './modelActions';
@@ -25,7 +26,7 @@ export function findTypedTexts(value: RecordFields | unknown[]): string[] {
 }
 
 async function listVisibleTexts(reader: Reader): Promise<string[]> {
-  return findTypedTexts(await dumpRecords(reader));
+  return findTypedTexts(await loadNotebook(reader));
 }
 
 /** Drives real devices against a real server, and tracks the texts that must not be lost. */

@@ -153,10 +153,10 @@ describe('conflicts', () => {
     expect(await fetchReplacedVersions(account)).toMatchObject([{ ...losingChange, reason: 'edited' }]);
   });
 
-  test('concurrent edits with equal data are no conflict', async () => {
-    const { vehicle } = await pushSampleRecords(account);
+  test('concurrent edits with equal values are no conflict', async () => {
+    const { setup } = await pushSampleRecords(account);
 
-    await pushChanges(account, 'tablet', [buildSave(vehicle, 2_000)]);
+    await pushChanges(account, 'tablet', [buildSave(setup, 2_000, { updatedAt: '2026-06-01T10:00:00.000Z' })]);
 
     expect(await fetchReplacedVersions(account)).toEqual([]);
   });

@@ -1,24 +1,19 @@
-import { formatRecordKey, type RecordFields, type RecordKey } from '@crossweight/core/sync/change';
+import type { RecordKey } from '@crossweight/core/sync/change';
 import type { RejectionCode } from '@crossweight/core/sync/protocol';
 import type { Reader, Transaction } from '../database';
 import { deleteRecordRows, KEY_IN_LIST, serializeKeys } from '../recordRows';
-import { loadRecordData } from '../records';
 import { updateSyncState } from '../syncState';
 import { removeQueueEntries } from './queue';
 
 export interface RejectedRecord extends RecordKey {
   code: RejectionCode;
   message: string;
-  /** Absent for a rejected delete. */
-  data?: RecordFields;
 }
 
-export async function listRejectedRecords(reader: Reader): Promise<RejectedRecord[]> {
-  const entries = await reader.queryRows<RejectedRecord>(
+export function listRejectedRecords(reader: Reader): Promise<RejectedRecord[]> {
+  return reader.queryRows<RejectedRecord>(
     'SELECT type, id, rejection_code AS code, rejection_message AS message FROM sync_queue WHERE rejection_code IS NOT NULL',
   );
-  const dataByKey = await loadRecordData(reader, entries);
-  return entries.map((entry) => ({ ...entry, data: dataByKey.get(formatRecordKey(entry)) }));
 }
 
 export function retryRejectedChanges(transaction: Transaction): Promise<void> {

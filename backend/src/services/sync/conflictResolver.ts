@@ -20,6 +20,11 @@ function isWinner(change: ValidChange, stored: RecordVersion): boolean {
   return change.editedAt > stored.editedAt;
 }
 
+/** Two devices that save the same setup values differ only in `updatedAt`. */
+function hasSameContent(stored: RecordVersion, change: ValidChange): boolean {
+  return isJsonEqual({ ...stored.data, updatedAt: null }, { ...change.data, updatedAt: null });
+}
+
 function appendFingerprint(stored: RecordVersion | undefined, change: ValidChange): string[] {
   return [...(stored?.fingerprints ?? []), change.fingerprint].slice(-MAX_FINGERPRINTS);
 }
@@ -86,7 +91,7 @@ export class ConflictResolver {
 
   private acceptChange(change: ValidChange, stored: RecordVersion | undefined): void {
     const { type, id, editedAt, data, byteCount } = change;
-    if (stored && isConcurrent(stored, this.deviceId, change.baseEditedAt) && !isJsonEqual(stored.data, data)) {
+    if (stored && isConcurrent(stored, this.deviceId, change.baseEditedAt) && !hasSameContent(stored, change)) {
       this.keepLosingVersion(stored, data ? 'edited' : 'deleted');
     }
     if (data) this.savedRecords.set(formatRecordKey(change), { type, id, data });
@@ -98,7 +103,7 @@ export class ConflictResolver {
   /** The winner is published again, because the sender's pulls skipped it while the change was queued. */
   private overruleChange(change: ValidChange, winner: RecordVersion, reason: ReplacementReason): void {
     const isSupersededBySender = winner.deviceId === this.deviceId && winner.editedAt >= change.editedAt;
-    if (!isSupersededBySender && !isJsonEqual(winner.data, change.data)) this.keepLosingVersion(change, reason);
+    if (!isSupersededBySender && !hasSameContent(winner, change)) this.keepLosingVersion(change, reason);
     this.publishVersion({ ...winner, fingerprints: appendFingerprint(winner, change) });
   }
 

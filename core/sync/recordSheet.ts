@@ -1,0 +1,22 @@
+import type { SetupValues } from '../records/fields';
+import type { RecordType } from '../records/recordTypes';
+import { findField } from '../templates/fields';
+import { listTemplates } from '../templates/templates';
+import type { RecordFields } from './change';
+
+/** The field that holds sheet values, on the record types that have one. */
+export const SHEET_FIELDS: Partial<Record<RecordType, string>> = { setup: 'values', session: 'readings' };
+
+export function getSheetValues(type: RecordType, data: RecordFields): SetupValues {
+  const field = SHEET_FIELDS[type];
+  return field ? (data[field] as SetupValues) : {};
+}
+
+/** The class that knows the most keys of `values`. It supplies labels and units once the vehicle is deleted. */
+export function inferTemplateId(values: SetupValues): string {
+  const fieldKeys = Object.keys(values);
+  if (fieldKeys.length === 0) return '';
+  return listTemplates()
+    .map((template) => ({ id: template.id, matchCount: fieldKeys.filter((key) => findField(template, key)).length }))
+    .reduce((best, candidate) => (candidate.matchCount > best.matchCount ? candidate : best)).id;
+}
