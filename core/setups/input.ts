@@ -6,6 +6,11 @@ import type { UnitPreferences } from '../units/preferences';
 import { clampToRange } from '../units/range';
 import { getStepOrigin, stepNumber } from '../units/step';
 import { isCalculatedField } from './calculated';
+import { isSameValue } from './diff';
+
+function parseText(field: TemplateField, text: string, preferences: UnitPreferences): SetupValue {
+  return (field.type === 'number' ? parseNumber(field, text, preferences) : null) ?? text.trim();
+}
 
 /** The draft value for typed `text`: `null` if it is blank, and the text itself if it is not the number that `field` requires. */
 export function parseInput(
@@ -14,12 +19,11 @@ export function parseInput(
   storedValue: SetupValue | undefined,
   preferences: UnitPreferences,
 ): SetupValue | null {
-  const trimmedText = text.trim();
-  if (trimmedText === '') return null;
-  const value = (field.type === 'number' ? parseNumber(field, trimmedText, preferences) : null) ?? trimmedText;
+  if (text.trim() === '') return null;
+  const value = parseText(field, text, preferences);
   // Retyping the displayed number must not replace a stored value that has more precision.
-  const isRetyped = formatInputText(field, value, preferences) === formatInputText(field, storedValue, preferences);
-  return isRetyped ? (storedValue ?? null) : value;
+  const displayedValue = parseText(field, formatInputText(field, storedValue, preferences), preferences);
+  return isSameValue(value, displayedValue) ? (storedValue ?? null) : value;
 }
 
 /** The nearest preceding value of the same grid, such as the LF pressure for the RF. */

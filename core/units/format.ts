@@ -15,7 +15,8 @@ const FRACTION_GLYPHS: Record<string, string> = {
   '5/8': '⅝',
   '7/8': '⅞',
 };
-const MAX_TYPED_SIGNIFICANT_DIGITS = 7;
+const MAX_TYPED_SIGNIFICANT_DIGITS = 6;
+const MIN_TYPED_MAGNITUDE = 0.0001;
 const MAX_STEP_DECIMALS = 3;
 const UNSPACED_SYMBOLS = /^(°(?![CF])|%|T$)/;
 
@@ -43,15 +44,18 @@ function formatFraction(magnitude: number): string | null {
 }
 
 /** A short number was typed in this unit and keeps every digit; a long one results from a conversion and is rounded. */
-function roundForDisplay(value: number, scale: Scale): number {
+function formatDecimal(value: number, scale: Scale): string {
   const isShort = Number(value.toPrecision(MAX_TYPED_SIGNIFICANT_DIGITS)) === value;
-  return isShort ? value : roundToDecimals(value, countDisplayDecimals(scale));
+  const decimals = countDisplayDecimals(scale);
+  const roundedValue = roundToDecimals(value, decimals);
+  if (isShort && value !== roundedValue && value >= MIN_TYPED_MAGNITUDE) return String(value);
+  return scale.unit === 'ratio' ? value.toFixed(decimals) : String(roundedValue);
 }
 
 /** Formats `value`, which is already in the unit of `scale`. */
 export function formatNumber(value: number, scale: Scale): string {
   const magnitude = Math.abs(value);
-  const text = (scale.fractions ? formatFraction(magnitude) : null) ?? String(roundForDisplay(magnitude, scale));
+  const text = (scale.fractions ? formatFraction(magnitude) : null) ?? formatDecimal(magnitude, scale);
   const groupedText = text.replace(/^\d{5,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
   return value < 0 && text !== '0' ? `−${groupedText}` : groupedText;
 }
@@ -108,10 +112,7 @@ export function formatDelta(
   if (field.type !== 'number' || typeof from !== 'number' || typeof to !== 'number') return null;
   const scale = getScale(field, preferences);
   const delta = roundToDecimals(convertFromStored(to, scale.unit) - convertFromStored(from, scale.unit), 8);
-  const roundedDelta = isSameNumber(delta, roundToDecimals(delta, 4))
-    ? roundToDecimals(delta, 4)
-    : roundToDecimals(delta, countDisplayDecimals(scale));
-  const text = formatNumber(scale.fractions && formatFraction(Math.abs(delta)) ? delta : roundedDelta, scale);
+  const text = formatNumber(delta, scale);
   return joinValueParts({ text: delta > 0 ? `+${text}` : text, unit: getSymbol(delta, scale) });
 }
 

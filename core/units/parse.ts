@@ -7,6 +7,8 @@ const FRACTION_PATTERN = /^(?:(\d+)[\s-]+)?(\d+)\s?\/\s?(\d+)/;
 const DECIMAL_PATTERN = /^[\d.,]+/;
 const PLAIN_DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+/** Karters give needle turns as on a clock: `1h10` is one turn and ten minutes. */
+const CLOCK_TURNS_PATTERN = /(\d)h(\d\d?)\b/i;
 
 interface Magnitude {
   /** Every interpretation of the digits, the likeliest first: `1,050` is 1050 or 1.05. */
@@ -44,6 +46,8 @@ function parseMagnitude(text: string): Magnitude {
 
 /** Splits a trailing direction word ("3.2 neg", "1/16 out") from the unit. `sign` is `null` without one. */
 function parseSignWord(field: NumberSpec, suffix: string): { sign: number | null; unitText: string } {
+  // On its own, "in" is the unit; toe-in is written `1/8" in`, "toe-in" or with a minus sign.
+  if (suffix === 'in') return { sign: null, unitText: suffix };
   const words = suffix.split(' ');
   const lastWord = words.pop() ?? '';
   const isLastWord = (label?: string) => label !== undefined && [label, label.split('-').pop()].includes(lastWord);
@@ -63,8 +67,10 @@ function parseUnit(unitText: string, displayUnit: UnitId): { unitId: UnitId; mul
   return unitText === 'k' ? { unitId: displayUnit, multiplier: 1000 } : null;
 }
 
-/** A 1.025 in bar is written both `1.025` and `1025`. */
-function listThousandthsCandidates(value: number, unitId: UnitId): number[] {
+/** Racers omit the decimal point of a ratio (`583`), and write a 1.025 in bar both as `1.025` and as `1025`. */
+function listScaledCandidates(field: NumberSpec, value: number, unitId: UnitId): number[] {
+  if (unitId === 'ratio' && Number.isInteger(value) && value >= 100 && value < 1000) return [value, value / 100];
+  if (!field.acceptsThousandths) return [value];
   if (unitId === 'size') return [value, value * 1000];
   return unitId === 'in' && Number.isInteger(value) ? [value, value / 1000] : [value];
 }
@@ -74,15 +80,16 @@ function listThousandthsCandidates(value: number, unitId: UnitId): number[] {
  * The range of `field` only resolves ambiguous text; the result may be out of range.
  */
 export function parseNumber(field: NumberSpec, text: string, preferences: UnitPreferences): number | null {
-  const normalizedText = normalizeText(text);
+  const displayUnit = getScale(field, preferences).unit;
+  const normalizedText = normalizeText(displayUnit === 'turns' ? text.replace(CLOCK_TURNS_PATTERN, '$1 $2/60') : text);
   const { candidates, suffix } = parseMagnitude(normalizedText.replace(/^[+-] ?/, ''));
   const { sign: wordSign, unitText } = parseSignWord(field, suffix);
-  const unit = parseUnit(unitText, getScale(field, preferences).unit);
+  const unit = parseUnit(unitText, displayUnit);
   if (!unit) return null;
 
   const sign = wordSign ?? (normalizedText.startsWith('-') ? -1 : 1);
   const storedValues = candidates
-    .flatMap((value) => (field.acceptsThousandths ? listThousandthsCandidates(value, unit.unitId) : [value]))
+    .flatMap((value) => listScaledCandidates(field, value, unit.unitId))
     .map((value) => convertToStored(sign * value * unit.multiplier, unit.unitId))
     .filter(Number.isFinite);
   return storedValues.find((value) => isInRange(field, value)) ?? storedValues[0] ?? null;

@@ -3,10 +3,12 @@ import { getStepLabels } from '@crossweight/core/templates/fields';
 import { listFormulaKeys } from '@crossweight/core/templates/formulas';
 import type { ChoiceField, NumberField, TemplateField } from '@crossweight/core/templates/types';
 import { formatValue } from '@crossweight/core/units/format';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { hasFinePointer } from '../../device/pointer';
 import { isFieldLocked } from '../../stores/sheet/sheetState';
+import { space } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { ChipSelect } from '../common/ChipGroup';
 import { PillButton } from '../common/PillButton';
@@ -24,8 +26,15 @@ interface ControlProps<Field> {
 function ChoiceControl({ editor, field }: ControlProps<ChoiceField>) {
   const value = useSheetState(editor, (state) => state.values[field.key] ?? null);
   const options = field.choices.map((choice) => ({ value: choice, label: choice }));
+  const containerRef = useRef<View>(null);
+
+  // With a physical keyboard, Tab then continues from the chips instead of from the cell.
+  useEffect(() => {
+    if (hasFinePointer()) containerRef.current?.focus();
+  }, [field]);
+
   return (
-    <Column>
+    <View ref={containerRef} tabIndex={-1} style={styles.choices}>
       <AppText variant="label">{field.label}</AppText>
       <ChipSelect
         label={field.label}
@@ -33,7 +42,7 @@ function ChoiceControl({ editor, field }: ControlProps<ChoiceField>) {
         value={value}
         onChange={(choice) => editor.setValue(field, choice)}
       />
-    </Column>
+    </View>
   );
 }
 
@@ -128,5 +137,6 @@ export function StepperBar({ editor }: { editor: SheetEditorHandle }) {
 }
 
 const styles = StyleSheet.create({
+  choices: { gap: space.sm, outlineWidth: 0, outlineStyle: 'solid' },
   centered: { textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { SetupValue } from '@crossweight/core/records/fields';
 import { isCalculatedField } from '@crossweight/core/setups/calculated';
 import type { TemplateField } from '@crossweight/core/templates/types';
-import { formatValueParts, joinValueParts } from '@crossweight/core/units/format';
+import { formatValueParts, getUnitSymbol, joinValueParts } from '@crossweight/core/units/format';
 import type { UnitPreferences } from '@crossweight/core/units/preferences';
 import { View } from 'react-native';
 import { i18n } from '../../i18n/i18n';
@@ -9,6 +9,8 @@ import { createThemedStyles } from '../../theme/themedStyles';
 import { radius, space } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+
+const MAX_SHORT_LABEL_LENGTH = 6;
 
 interface ValueCellProps {
   field: TemplateField;
@@ -36,26 +38,38 @@ export function ValueCell({ field, value, preferences, changeMark, isSelected, i
     isInvalid && styles.invalid,
   ];
 
+  const unit = value === undefined ? getUnitSymbol(field, preferences) : parts.unit;
+  const isDegrees = unit === '°' && value !== undefined;
+  const isNumber = typeof value === 'number';
+  const mark = changeMark !== undefined && (
+    <AppText variant="label" color="accentText" numberOfLines={2} style={[styles.text, styles.changeMark]}>
+      {changeMark}
+    </AppText>
+  );
+  // The mark goes on the line that has room for it, so that a step does not change the cell's height.
+  const hasShortLabel = !isCalculated && field.shortLabel.length <= MAX_SHORT_LABEL_LENGTH;
+
   const content = (
     <>
-      <View style={styles.heading}>
+      <View style={styles.line}>
         <AppText variant="label" style={styles.text}>
           {field.shortLabel}
         </AppText>
-        {changeMark !== undefined && (
-          <AppText variant="label" color="accentText" numberOfLines={2} style={[styles.text, styles.changeMark]}>
-            {changeMark}
-          </AppText>
-        )}
+        {hasShortLabel && mark}
       </View>
-      <AppText
-        variant={typeof value === 'number' ? 'number' : 'bodyStrong'}
-        color={value === undefined ? 'muted' : 'text'}
-        style={typeof value !== 'number' && styles.textValue}
-      >
-        {parts.text}
-        {parts.unit !== '' && <AppText variant="caption" color="muted" style={styles.unit}>{` ${parts.unit}`}</AppText>}
-      </AppText>
+      <View style={[styles.line, isCalculated && styles.packedLine]}>
+        <AppText
+          variant={isNumber ? 'number' : 'bodyStrong'}
+          color={value === undefined ? 'muted' : 'text'}
+          style={[styles.text, !isNumber && styles.textValue]}
+        >
+          {isDegrees ? joinValueParts(parts) : parts.text}
+          {unit !== '' && !isDegrees && (
+            <AppText variant="caption" color="muted" style={styles.unit}>{` ${unit}`}</AppText>
+          )}
+        </AppText>
+        {!hasShortLabel && mark}
+      </View>
     </>
   );
 
@@ -87,9 +101,16 @@ const useStyles = createThemedStyles((palette) => ({
   changed: { borderColor: palette.accent },
   selected: { borderColor: palette.text },
   invalid: { borderColor: palette.negative },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.xs,
+  },
+  packedLine: { justifyContent: 'flex-start', columnGap: space.sm },
   text: { flexShrink: 1 },
   changeMark: { textTransform: 'none', letterSpacing: 0 },
   textValue: { paddingTop: space.xs, paddingBottom: space.xs - 1 },
-  unit: { letterSpacing: 0 },
+  unit: { letterSpacing: 0, fontVariant: ['proportional-nums'] },
 }));

@@ -37,6 +37,7 @@ function ViewTab({ editor, view, onReveal }: ViewTabProps) {
       role="tab"
       label={typeof view === 'number' ? (editor.groups[view]?.label ?? '') : t(`views.${view}`, { count })}
       isSelected={isSelected}
+      style={styles.tab}
       onLayout={(event) => (offsetRef.current = event.nativeEvent.layout.x)}
       onPress={() => editor.showView(view)}
     />
@@ -105,5 +106,6 @@ export function ViewTabs({ editor }: { editor: SheetEditorHandle }) {
 const styles = StyleSheet.create({
   bar: { paddingRight: space.sm, paddingBottom: space.sm },
   searchBar: { paddingLeft: space.xl },
+  tab: { paddingHorizontal: space.md },
   tabs: { paddingLeft: space.xl, paddingRight: space.sm },
 });

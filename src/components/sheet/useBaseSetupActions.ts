@@ -73,6 +73,7 @@ export function useBaseSetupActions(
 
   function showMenu() {
     const storedSetupActions: MenuAction[] = [
+      { icon: 'create-outline', label: t('editor.rename'), onPress: form.focusName },
       { icon: 'copy-outline', label: t('editor.duplicate'), onPress: duplicateSetup },
       { icon: 'trash-outline', label: t('editor.delete'), isDestructive: true, onPress: deleteSetup },
     ];

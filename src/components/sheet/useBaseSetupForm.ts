@@ -84,6 +84,12 @@ export function useBaseSetupForm({ vehicle, setup, baseSetupCount }: SetupEditor
     return copyId;
   }
 
+  function focusName() {
+    editor.setSearchText(null);
+    // The menu that calls this must close first, or it takes the focus back.
+    requestAnimationFrame(() => form.setFocus('name'));
+  }
+
   function deleteSetup(setupId: string): Promise<void> {
     return database.runTransaction(async (transaction) => {
       await transaction.deleteRecord('setup', setupId);
@@ -94,6 +100,7 @@ export function useBaseSetupForm({ vehicle, setup, baseSetupCount }: SetupEditor
   return {
     editor,
     control: form.control,
+    focusName,
     isDraftRestored,
     discardDetails: discardDraft,
     getContent,

@@ -31,6 +31,16 @@ function SetupEditorContent({ data, initialView, onOpenSetup }: SetupEditorConte
     onOpenSetup: (setupId) => onOpenSetup(setupId, editor.store.getState().view),
     onLoadValues: () => setIsPickerOpen(true),
   });
+  // Once saved, the name is the title, and its field moves below the cards.
+  const nameField = (
+    <FormTextField
+      control={control}
+      name="name"
+      label={t('editor.name')}
+      selectTextOnFocus={!data.setup}
+      onFocus={editor.clearSelection}
+    />
+  );
 
   return (
     <ScreenLayout
@@ -47,27 +57,25 @@ function SetupEditorContent({ data, initialView, onOpenSetup }: SetupEditorConte
         leadingContent={
           <>
             {form.isDraftRestored && <DraftNotice onDiscard={form.discardDetails} />}
-            <FormTextField control={control} name="name" label={t('editor.name')} onFocus={editor.clearSelection} />
+            {!data.setup && nameField}
           </>
         }
         trailingContent={
-          <FormTextField
-            multiline
-            control={control}
-            name="note"
-            label={t('editor.note')}
-            placeholder={t('editor.notePlaceholder')}
-            onFocus={editor.clearSelection}
-          />
+          <>
+            {data.setup && nameField}
+            <FormTextField
+              multiline
+              control={control}
+              name="note"
+              label={t('editor.note')}
+              placeholder={t('editor.notePlaceholder')}
+              onFocus={editor.clearSelection}
+            />
+          </>
         }
         footer={
           <Row>
-            <PillButton
-              variant="outline"
-              icon="sparkles"
-              label={t('editor.assist')}
-              onPress={() => openScreen('Assist')}
-            />
+            <PillButton variant="outline" label={t('editor.assist')} onPress={() => openScreen('Assist')} />
             <PillButton fillsRow label={t('common:actions.save')} onPress={saveSetup} />
           </Row>
         }
