@@ -199,6 +199,7 @@ CREATE TABLE assist_requests (
   created_at text NOT NULL,
   prompt jsonb NOT NULL,
   suggestions jsonb NOT NULL,
+  follow_up jsonb,
   extra jsonb,
   PRIMARY KEY (user_id, id),
   FOREIGN KEY (user_id, session_id) REFERENCES sessions ON DELETE CASCADE,

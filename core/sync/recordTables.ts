@@ -102,6 +102,7 @@ const COLUMN_TYPES: { [Type in RecordType]: { [Field in keyof RecordData<Type>]?
     createdAt: 'text',
     prompt: 'json',
     suggestions: 'json',
+    followUp: 'json',
   },
   part: {
     vehicleId: 'uuid',

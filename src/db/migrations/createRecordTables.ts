@@ -65,10 +65,11 @@ CREATE INDEX timing_uploads_by_session ON timing_uploads (session_id);
 
 CREATE TABLE assist_requests (
   id TEXT PRIMARY KEY, session_id TEXT, setup_id TEXT, status TEXT, created_at TEXT, prompt TEXT, suggestions TEXT,
-  extra TEXT
+  follow_up TEXT, extra TEXT
 );
 CREATE INDEX assist_requests_by_session ON assist_requests (session_id, created_at);
 CREATE INDEX assist_requests_by_setup ON assist_requests (setup_id, created_at);
+CREATE INDEX assist_requests_by_time ON assist_requests (created_at);
 
 CREATE TABLE parts (
   id TEXT PRIMARY KEY, vehicle_id TEXT, name TEXT, category TEXT, part_number TEXT, is_tire_set INTEGER,
