@@ -1,6 +1,6 @@
 import type { AccountUser, SignInResult } from '@crossweight/core/accounts/schemas';
 import { create } from 'zustand';
-import { saveUserRecord } from '../db/account/userRecord';
+import { findUserRecord, saveUserRecord } from '../db/account/userRecord';
 import type { Database } from '../db/database';
 import { getSyncState, updateSyncState } from '../db/syncState';
 import { eraseDevice } from '../device/eraseDevice';
@@ -35,7 +35,7 @@ export async function restoreAccount(database: Database): Promise<void> {
 export async function acceptSignIn(database: Database, { token, user, isNewUser }: SignInResult): Promise<void> {
   await assignDeviceOwner(database, user.id);
   // An existing account's record arrives by sync, and a default written here would overwrite it.
-  if (isNewUser) {
+  if (isNewUser && !(await findUserRecord(database))) {
     await database.runTransaction((transaction) => saveUserRecord(transaction, user, getLocaleUnitPreferences()));
   }
   await saveSignIn({ token, user });

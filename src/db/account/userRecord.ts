@@ -13,8 +13,8 @@ export async function findUserRecord(reader: Reader): Promise<User | null> {
 export function saveUserRecord(
   transaction: Transaction,
   user: AccountUser,
-  preferences: UnitPreferences,
+  { units, pressureUnit }: UnitPreferences,
 ): Promise<void> {
   const { id, email, displayName, createdAt } = user;
-  return transaction.saveRecord('user', id, { email, displayName, createdAt, ...preferences });
+  return transaction.saveRecord('user', id, { email, displayName, createdAt, units, pressureUnit });
 }

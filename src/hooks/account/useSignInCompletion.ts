@@ -1,9 +1,10 @@
-import type { SignInResult } from '@crossweight/core/accounts/schemas';
+import type { AccountUser, SignInResult } from '@crossweight/core/accounts/schemas';
 import { useTranslation } from 'react-i18next';
-import { findLocalNotebook } from '../../db/account/localNotebook';
+import { findLocalNotebook, type LocalNotebook } from '../../db/account/localNotebook';
+import { transferNotebook } from '../../db/account/transferNotebook';
 import { describeLocalNotebook } from '../../i18n/accountMessages';
 import { acceptSignIn } from '../../stores/accountStore';
-import { askConfirmation } from '../../stores/dialogStore';
+import { askChoice } from '../../stores/dialogStore';
 import { useDatabase } from '../useDatabase';
 
 /** Returns the last step of every sign-in. It asks before another account's notebook is erased from the device. */
@@ -11,15 +12,30 @@ export function useSignInCompletion() {
   const { t } = useTranslation('account');
   const database = useDatabase();
 
+  function askNotebookAction(notebook: LocalNotebook, user: AccountUser): Promise<'erase' | 'transfer' | null> {
+    const eraseOption = { value: 'erase', label: t('localNotebook.eraseAndSignIn'), variant: 'destructive' } as const;
+    if (notebook.ownerEmail !== user.email) {
+      return askChoice({
+        title: t('localNotebook.eraseTitle'),
+        message: describeLocalNotebook(notebook, t('localNotebook.eraseWarning')),
+        options: [eraseOption],
+      });
+    }
+    // After a restore from a backup that predates the account, this device may hold the only copy.
+    return askChoice({
+      title: t('localNotebook.transferTitle'),
+      message: describeLocalNotebook(notebook, t('localNotebook.transferMessage')),
+      options: [{ value: 'transfer', label: t('localNotebook.transfer') }, eraseOption],
+    });
+  }
+
   return async function completeSignIn(result: SignInResult): Promise<void> {
     const notebook = await findLocalNotebook(database);
     if (notebook && notebook.ownerUserId !== result.user.id) {
-      const isConfirmed = await askConfirmation({
-        title: t('localNotebook.eraseTitle'),
-        message: describeLocalNotebook(notebook, t('localNotebook.eraseWarning')),
-        confirmLabel: t('localNotebook.eraseAndSignIn'),
-      });
-      if (!isConfirmed) return;
+      const action = await askNotebookAction(notebook, result.user);
+      if (action === null) return;
+      if (action === 'transfer')
+        await database.runTransaction((transaction) => transferNotebook(transaction, result.user));
     }
     await acceptSignIn(database, result);
   };

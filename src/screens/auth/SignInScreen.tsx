@@ -9,6 +9,7 @@ import { PillButton } from '../../components/common/PillButton';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Column, Row } from '../../components/common/Stack';
+import { PendingShareNotice } from '../../components/sharing/PendingShareNotice';
 import { useAccountForm } from '../../hooks/account/useAccountForm';
 import { useGoogleFlow } from '../../hooks/account/useGoogleFlow';
 import { useSignInCompletion } from '../../hooks/account/useSignInCompletion';
@@ -39,6 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <ScreenLayout>
       <ScrollContent bottomOffset={KEYBOARD_CLEARANCE} contentContainerStyle={styles.content}>
         <Wordmark />
+        <PendingShareNotice />
         {!isSubmitting && !google.isPending && <LocalNotebookNotice />}
         <EmailField control={control} name="email" onSubmitEditing={() => form.setFocus('password')} />
         <Column gap="xs">

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../../support/users';
-import { expect, pressButton, pressDialogButton, selectTab } from './fixtures';
+import { expect, getScreen, pressButton, pressDialogButton, selectTab } from './fixtures';
 
 export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
@@ -30,4 +30,16 @@ export async function confirmAccountAction(page: Page, action: 'Sign out' | 'Del
   await selectTab(page, 'Account');
   await pressButton(page, action);
   await pressDialogButton(page, action);
+}
+
+export async function expectVehicle(page: Page, name: string) {
+  await expect(getScreen(page).getByText(name)).toBeVisible();
+}
+
+/** Waits for a complete sync first: every Garage is empty before that. */
+export async function expectEmptyGarage(page: Page) {
+  await selectTab(page, 'Account');
+  await expect(getScreen(page).getByText('Last synced')).toBeVisible();
+  await selectTab(page, 'Garage');
+  await expect(page.getByRole('heading', { name: 'Add your first vehicle' })).toBeVisible();
 }
