@@ -6,13 +6,10 @@ import { openDeviceDatabase } from './src/device/deviceDatabase';
 import { enableOfflineLaunch } from './src/device/offlineLaunch';
 import { i18n } from './src/i18n/i18n';
 import { createHttpServices } from './src/services/appServices';
-import { handleRejectedToken, useAccountStore } from './src/stores/accountStore';
+import { accountTokenSource } from './src/stores/accountStore';
 import { showSnackbar } from './src/stores/snackbarStore';
 
-const services = createHttpServices(getApiUrl(), {
-  getToken: () => useAccountStore.getState().token,
-  onTokenRejected: handleRejectedToken,
-});
+const services = createHttpServices(getApiUrl(), accountTokenSource);
 
 registerRootComponent(() => createElement(App, { services, openDatabase: openDeviceDatabase }));
 

@@ -31,3 +31,7 @@ export function formatDateRange(startDate: string, endDate: string, today: strin
   const range = `${start.format('MMM D')} – ${end.format(start.isSame(end, 'month') ? 'D' : 'MMM D')}`;
   return start.isSame(today, 'year') ? range : `${range}, ${start.year()}`;
 }
+
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return Math.round(dayjs(toDate).diff(fromDate, 'day', true));
+}

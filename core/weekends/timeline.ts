@@ -67,3 +67,8 @@ export function buildTimeline(
 export function findUpcomingEntry(entries: TimelineEntry[]): TimelineEntry | undefined {
   return entries[entries.findLastIndex((entry) => entry.hasRun) + 1];
 }
+
+export function findBestLapMs(entries: TimelineEntry[]): number | null {
+  const bestLapTimes = entries.map((entry) => entry.bestLapMs).filter((timeMs) => timeMs !== null);
+  return bestLapTimes.length > 0 ? Math.min(...bestLapTimes) : null;
+}

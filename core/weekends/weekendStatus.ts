@@ -29,13 +29,3 @@ export function getWeekendStatus(
   if (weekend.status === 'completed' || today > weekend.endDate) return 'completed';
   return sessionCount > 0 ? 'active' : 'planned';
 }
-
-/** True while a new session could equally be last night's or the first of one more day. */
-export function isMorningAfter({ status, endDate }: Pick<Weekend, 'status' | 'endDate'>, nowMs: number): boolean {
-  return status !== 'completed' && endDate >= getEarliestRunningEndDate(nowMs) && endDate < getCurrentRaceDay(nowMs);
-}
-
-export function clampToWeekend({ startDate, endDate }: Pick<Weekend, 'startDate' | 'endDate'>, date: string): string {
-  if (date < startDate) return startDate;
-  return date > endDate ? endDate : date;
-}

@@ -3,6 +3,7 @@ import { useContext, useMemo, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { SignedInTasks } from '../components/app/SignedInTasks';
 import { useServices } from '../hooks/useServices';
+import { useShareLinkCapture } from '../hooks/useShareLinks';
 import { palettes } from '../theme/palettes';
 import { PaletteNameContext } from '../theme/themedStyles';
 import { buildLinkingOptions } from './linking';
@@ -21,6 +22,7 @@ export function AppNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   const { serverUrl } = useServices();
   const paletteName = useContext(PaletteNameContext);
   const [isReady, setIsReady] = useState(false);
+  useShareLinkCapture();
 
   const linking = useMemo(() => buildLinkingOptions(isSignedIn, serverUrl), [isSignedIn, serverUrl]);
   const stack = useMemo(

@@ -60,7 +60,9 @@ export async function askConfirmation({
   return choice === true;
 }
 
-export function showActionMenu(title: string, actions: MenuAction[]): void {
+/** An entry that is `false` is left out. */
+export function showActionMenu(title: string, entries: (MenuAction | false)[]): void {
   closeDialog();
+  const actions = entries.filter((entry) => entry !== false);
   useDialogStore.setState({ dialog: { kind: 'menu', title, actions } });
 }

@@ -29,6 +29,7 @@ export function AppText({
   );
 }
 
+// `minWidth` lets a long word break inside a row, instead of pushing its neighbors out.
 const useColorStyles = createThemedStyles<Record<string, TextStyle>>((palette) =>
-  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color, minWidth: 0 }])),
 );

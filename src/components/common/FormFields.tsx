@@ -3,7 +3,7 @@ import { DateTimeField } from './DateTimeField';
 import type { DateTimeFieldProps } from './dateTimeFieldProps';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface StringFieldBinding<Values extends FieldValues, Output> {
+export interface StringFieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | undefined>;
 }

@@ -23,10 +23,12 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
       </MessageView>
     );
   }
-  if (query.data === null || query.data === undefined) {
-    return <MessageView icon="help-outline" title={t('notFound.title')} message={t('notFound.message')} />;
-  }
-  return children(query.data);
+  return query.data === null || query.data === undefined ? <NotFoundView /> : children(query.data);
+}
+
+export function NotFoundView() {
+  const { t } = useTranslation();
+  return <MessageView icon="help-outline" title={t('notFound.title')} message={t('notFound.message')} />;
 }
 
 export function LoadingPlaceholder() {

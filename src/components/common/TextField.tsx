@@ -1,8 +1,12 @@
 import { type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type KeyboardTypeOptions, Platform, TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../../theme/themedStyles';
 import { MAX_FONT_SCALE } from './AppText';
 import { FieldFrame, type FieldFrameProps, useInputStyles } from './FieldFrame';
+
+/** iOS's numeric keypads have no minus key. */
+export const SIGNED_NUMBER_KEYBOARD: KeyboardTypeOptions =
+  Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
