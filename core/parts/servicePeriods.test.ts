@@ -45,6 +45,11 @@ describe('calculateServicePeriod', () => {
     ]);
   });
 
+  it('needs no lap count when life is in race days', () => {
+    const period = calculateServicePeriod(buildPart({ lifeRaceDays: 20 }), [buildRun()], TODAY);
+    expect(period).toMatchObject({ total: { raceDays: 1 }, uncountedRuns: [] });
+  });
+
   it.each([
     ['with zero laps run', { lapsRun: 0 }],
     ['prepared for a future date', { date: '2026-06-27' }],

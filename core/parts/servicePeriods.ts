@@ -10,12 +10,15 @@ export interface ServicePeriod {
   fromSessions: Usage;
   added: Usage;
   total: Usage;
-  /** Sessions without a lap count, or without lap times where life is measured in hours. */
+  /** Sessions that lack the lap count or lap times that the part's life is measured by. */
   uncountedRuns: SessionRun[];
 }
 
 function isUncounted(part: Part, run: SessionRun): boolean {
-  return getLapCount(run) === null || (part.lifeHours !== null && run.timedMs === 0);
+  if (part.lifeHours) return run.timedMs === 0;
+  // Race days and heat cycles are counted without a lap count.
+  const needsLapCount = Boolean(part.lifeLaps) || !(part.lifeRaceDays || part.lifeHeatCycles);
+  return needsLapCount && getLapCount(run) === null;
 }
 
 export function calculateServicePeriod(

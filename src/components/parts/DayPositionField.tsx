@@ -47,7 +47,12 @@ export function DayPositionField({
 
   return (
     <Section title={label}>
-      <ChipSelect label={label} options={options} value={value ?? defaultValue} onChange={onChange} />
+      <ChipSelect
+        label={label}
+        options={options}
+        value={Math.min(value ?? defaultValue, sessions.length)}
+        onChange={onChange}
+      />
     </Section>
   );
 }

@@ -23,10 +23,7 @@ export function PartCard({ summary: { part, gauge, usage, uncountedSessionCount 
   const { t } = useTranslation('parts');
   const navigation = useAppNavigation();
   const overline = joinDetails(location, part.isTireSet ? t('tireSet') : part.category);
-  const details = [
-    gauge ? describeGauge(gauge, today) : describeUsage(usage, listRelevantMeasures(part)),
-    uncountedSessionCount > 0 && t('detail.uncounted', { count: uncountedSessionCount }),
-  ];
+  const usageText = gauge ? describeGauge(gauge, today) : describeUsage(usage, listRelevantMeasures(part));
 
   return (
     <Panel onPress={() => navigation.navigate('PartDetail', { partId: part.id })}>
@@ -54,8 +51,13 @@ export function PartCard({ summary: { part, gauge, usage, uncountedSessionCount 
         <Row>
           <Column fills>
             <AppText variant="caption" color="muted">
-              {joinDetails(...details)}
+              {usageText}
             </AppText>
+            {uncountedSessionCount > 0 && (
+              <AppText variant="caption" color="muted">
+                {t('detail.uncounted', { count: uncountedSessionCount })}
+              </AppText>
+            )}
           </Column>
           {gauge && gauge.status !== 'ok' && <LifeStatusTag status={gauge.status} />}
         </Row>

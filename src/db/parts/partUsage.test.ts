@@ -5,7 +5,7 @@ import { createGarage } from '../../../test/fixtures/parts/garage';
 import { createTestDeviceDatabase } from '../../../test/support/deviceDatabase';
 import type { Database } from '../database';
 import { loadPartDetail } from './partDetail';
-import { listPartWarnings } from './partSummaries';
+import { listPartWarnings, listVehicleParts } from './partSummaries';
 import { applyPartAction } from './partWrites';
 import { releaseVehicleParts } from './releaseVehicleParts';
 import { listSessionRuns } from './sessionRuns';
@@ -47,6 +47,12 @@ describe('derived usage', () => {
     await garage.importLaps(sessionId, 10);
     await garage.importLaps(sessionId, 10);
     expect(await countLaps()).toBe(10);
+  });
+
+  it('counts a session once for a part and once for its tire set', async () => {
+    const tireSetId = await garage.addPart({ vehicleId, isTireSet: true });
+    await garage.addSession(weekendId, { lapsRun: 25, tireSetId });
+    expect((await listVehicleParts(database, vehicleId, TODAY)).map(({ usage }) => usage.laps)).toEqual([25, 25]);
   });
 
   it('drops the laps of a deleted session', async () => {

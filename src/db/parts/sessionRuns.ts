@@ -5,33 +5,38 @@ import type { Reader } from '../database';
 import { serializeIds } from '../recordRows';
 import { loadSessionTimeline } from '../sessions/sessionTimeline';
 
-type RunTuple = [string, string, string, string | null, number | null, number | null, number | null];
+const RUN_COLUMNS = `sessions.id, weekend_id, vehicle_id, COALESCE(date, start_date) AS date, tire_set_id, laps_run`;
 
 // `?1` is a JSON array of session windows. Two branches, because COALESCE(date, start_date) can use no index.
-// CROSS JOIN fixes the join order.
-const SELECT_ROWIDS_IN_WINDOWS = `
-  SELECT sessions.rowid FROM json_each(?1)
-  CROSS JOIN sessions ON sessions.date BETWEEN value ->> 'firstDate' AND value ->> 'lastDate'
-  CROSS JOIN weekends ON weekends.id = sessions.weekend_id AND weekends.vehicle_id = value ->> 'vehicleId'
+// MATERIALIZED parses each window once instead of once a session, and CROSS JOIN fixes the join order.
+const SELECT_RUNS_IN_WINDOWS = `
+  WITH windows AS MATERIALIZED (
+    SELECT value ->> 'vehicleId' AS vehicleId, value ->> 'firstDate' AS firstDate, value ->> 'lastDate' AS lastDate
+    FROM json_each(?1)
+  )
+  SELECT ${RUN_COLUMNS} FROM windows
+  CROSS JOIN sessions ON date BETWEEN firstDate AND lastDate
+  CROSS JOIN weekends ON weekends.id = weekend_id AND vehicle_id = vehicleId
   UNION ALL
-  SELECT sessions.rowid FROM json_each(?1)
-  CROSS JOIN weekends ON weekends.vehicle_id = value ->> 'vehicleId'
-    AND weekends.start_date BETWEEN value ->> 'firstDate' AND value ->> 'lastDate'
-  CROSS JOIN sessions ON sessions.weekend_id = weekends.id AND +sessions.date IS NULL`;
+  SELECT ${RUN_COLUMNS} FROM windows
+  CROSS JOIN weekends ON vehicle_id = vehicleId AND start_date BETWEEN firstDate AND lastDate
+  CROSS JOIN sessions ON weekend_id = weekends.id AND +sessions.date IS NULL`;
 
-// One JSON value crosses from SQLite to JavaScript much faster than thousands of rows.
-const SELECT_RUNS = `
-  SELECT json_group_array(json_array(
-    sessions.id, vehicle_id, COALESCE(date, start_date), tire_set_id, laps_run, lap_count, total_ms
-  )) AS runs
-  FROM sessions
-  CROSS JOIN weekends ON weekends.id = sessions.weekend_id
-  LEFT JOIN lap_sets ON lap_sets.session_id = sessions.id
-  WHERE sessions.rowid IN (
-    ${SELECT_ROWIDS_IN_WINDOWS}
+// `?2` is a JSON array of tire set ids. The result is one JSON value, because expo-sqlite converts rows one by one.
+const SELECT_RUN_TUPLES = `
+  SELECT json_group_array(json_array(runs.id, vehicle_id, date, tire_set_id, laps_run, lap_count, total_ms)) AS tuples
+  FROM (
+    ${SELECT_RUNS_IN_WINDOWS}
     UNION ALL
-    SELECT rowid FROM sessions WHERE tire_set_id IN (SELECT value FROM json_each(?2))
-  )`;
+    SELECT ${RUN_COLUMNS} FROM sessions CROSS JOIN weekends ON weekends.id = weekend_id
+    WHERE tire_set_id IN (SELECT value FROM json_each(?2))
+  ) AS runs LEFT JOIN lap_sets ON session_id = runs.id`;
+
+type RunTuple = [string, string, string, string | null, number | null, number | null, number | null];
+
+function convertTuple([id, vehicleId, date, tireSetId, lapsRun, lapCount, totalMs]: RunTuple): SessionRun {
+  return { id, vehicleId, date, tireSetId, lapsRun, timedLapCount: lapCount ?? 0, timedMs: totalMs ?? 0 };
+}
 
 /** The sessions that can count toward `parts`, from the service period that `getFirstPeriodIndex` returns. */
 export async function listSessionRuns(
@@ -42,24 +47,19 @@ export async function listSessionRuns(
   if (parts.length === 0) return [];
   const windows = mergeSessionWindows(parts.flatMap((part) => listSessionWindows(part, getFirstPeriodIndex(part))));
   const tireSets = parts.filter((part) => part.isTireSet);
-  const rows = await reader.queryRows<{ runs: string }>(SELECT_RUNS, [JSON.stringify(windows), serializeIds(tireSets)]);
-  return rows
-    .flatMap((row) => JSON.parse(row.runs) as RunTuple[])
-    .map(([id, vehicleId, date, tireSetId, lapsRun, lapCount, totalMs]) => ({
-      id,
-      vehicleId,
-      date,
-      tireSetId,
-      lapsRun,
-      timedLapCount: lapCount ?? 0,
-      timedMs: totalMs ?? 0,
-    }));
+  const rows = await reader.queryRows<{ tuples: string }>(SELECT_RUN_TUPLES, [
+    JSON.stringify(windows),
+    serializeIds(tireSets),
+  ]);
+  const runs = rows.flatMap(({ tuples }) => JSON.parse(tuples) as RunTuple[]).map(convertTuple);
+  // A session can match both a window and a tire set.
+  return [...new Map(runs.map((run) => [run.id, run])).values()];
 }
 
 /** One vehicle's sessions on `date`, in running order. */
 export async function listDaySessions(reader: Reader, vehicleId: string, date: string): Promise<DaySession[]> {
   const rows = await reader.queryRows<{ id: string; weekendId: string }>(
-    `SELECT id, weekend_id AS weekendId FROM sessions WHERE rowid IN (${SELECT_ROWIDS_IN_WINDOWS})`,
+    `SELECT id, weekend_id AS weekendId FROM (${SELECT_RUNS_IN_WINDOWS})`,
     [JSON.stringify([{ vehicleId, firstDate: date, lastDate: date }])],
   );
   const weekendIds = [...new Set(rows.map(({ weekendId }) => weekendId))].sort();

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionBar } from '../../components/common/ActionBar';
-import type { IconButtonProps } from '../../components/common/IconButton';
 import { PillButton } from '../../components/common/PillButton';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -20,7 +19,7 @@ import { useToday } from '../../hooks/useCurrentTime';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
-import { askConfirmation } from '../../stores/dialogStore';
+import { askConfirmation, showActionMenu } from '../../stores/dialogStore';
 import { space } from '../../theme/tokens';
 
 const HISTORY_PAGE_SIZE = 4;
@@ -32,10 +31,11 @@ export function PartDetailScreen({ route, navigation }: ScreenProps<'PartDetail'
   const runWrite = useWrite();
   const [historyLimit, setHistoryLimit] = useState(HISTORY_PAGE_SIZE);
   const query = keepPreviousData(useLiveQuery(PART_DETAIL_TABLES, loadPartDetail, partId, today, historyLimit));
+  const title = query.data?.part.name ?? t('part');
 
   async function confirmDelete() {
     const isConfirmed = await askConfirmation({
-      title: t('detail.deleteTitle', { name: query.data?.part.name }),
+      title: t('detail.deleteTitle', { name: title }),
       message: t('detail.deleteMessage'),
       confirmLabel: t('common:actions.delete'),
     });
@@ -46,16 +46,18 @@ export function PartDetailScreen({ route, navigation }: ScreenProps<'PartDetail'
       );
   }
 
-  const actions: IconButtonProps[] = [
-    { icon: 'trash-outline', label: t('detail.delete'), onPress: confirmDelete },
-    { icon: 'create-outline', label: t('detail.edit'), onPress: () => navigation.navigate('PartForm', { partId }) },
-  ];
+  function openMenu() {
+    showActionMenu(title, [
+      { icon: 'create-outline', label: t('detail.edit'), onPress: () => navigation.navigate('PartForm', { partId }) },
+      { icon: 'trash-outline', label: t('detail.delete'), isDestructive: true, onPress: confirmDelete },
+    ]);
+  }
 
   return (
     <ScreenLayout
-      title={query.data?.part.name ?? t('part')}
+      title={title}
       subtitle={query.data ? (query.data.vehicle?.name ?? t('spare')) : undefined}
-      actions={query.data ? actions : undefined}
+      actions={query.data ? [{ icon: 'ellipsis-horizontal', label: t('common:actions.more'), onPress: openMenu }] : []}
     >
       <QueryView query={query}>
         {(detail) => (

@@ -2,7 +2,6 @@ import { toCalendarDate } from '@crossweight/core/dates/calendarDates';
 import { isTrackEvent } from '@crossweight/core/schedule/eventForm';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/common/ActionBar';
-import type { IconButtonProps } from '../../components/common/IconButton';
 import { PillButton } from '../../components/common/PillButton';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -13,7 +12,7 @@ import { deleteEvents, type SeriesScope } from '../../db/schedule/scheduleWrites
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
-import { askConfirmation } from '../../stores/dialogStore';
+import { askConfirmation, showActionMenu } from '../../stores/dialogStore';
 
 export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetail'>) {
   const { eventId } = route.params;
@@ -46,13 +45,18 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
       });
   }
 
-  const actions: IconButtonProps[] = [
-    { icon: 'trash-outline', label: t('detail.delete'), onPress: confirmDelete },
-    { icon: 'create-outline', label: t('editEvent'), onPress: () => navigation.navigate('EventForm', { eventId }) },
-  ];
+  function openMenu() {
+    showActionMenu(t('event'), [
+      { icon: 'create-outline', label: t('editEvent'), onPress: () => navigation.navigate('EventForm', { eventId }) },
+      { icon: 'trash-outline', label: t('detail.delete'), isDestructive: true, onPress: confirmDelete },
+    ]);
+  }
 
   return (
-    <ScreenLayout title={t('event')} actions={query.data ? actions : undefined}>
+    <ScreenLayout
+      title={t('event')}
+      actions={query.data ? [{ icon: 'ellipsis-horizontal', label: t('common:actions.more'), onPress: openMenu }] : []}
+    >
       <QueryView query={query}>
         {(detail) => (
           <>
