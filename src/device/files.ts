@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { EXPORT_DIRECTORY_NAME } from './cachedFiles';
 import type { PickedFile, TextFile } from './fileTypes';
 
 /** Resolves to `null` when cancelled. No MIME filter: providers report CSV under many types. */
@@ -13,8 +14,8 @@ export async function pickFile(): Promise<PickedFile | null> {
 
 /** Opens the system share sheet, from which the user stores or sends the file. */
 export async function saveFile({ name, mimeType, content }: TextFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });
 }

@@ -60,7 +60,8 @@ const useStyles = createThemedStyles((palette) => ({
     pointerEvents: 'box-none',
   },
   snackbar: {
-    maxWidth: contentWidth.readable,
+    width: '100%',
+    maxWidth: contentWidth.readable - 2 * targetSize.main,
     minHeight: targetSize.minimum + space.xs,
     paddingHorizontal: space.lg,
     borderRadius: radius.card,
@@ -70,5 +71,5 @@ const useStyles = createThemedStyles((palette) => ({
     boxShadow: '0 6px 20px #00000033',
   },
   passThrough: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: space.sm },
+  message: { flex: 1, paddingVertical: space.sm },
 }));
