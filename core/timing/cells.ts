@@ -8,8 +8,12 @@ const TIME_PREFIX = /^(?:\d{1,2}\/ ?(?=\d+[.,]\d+$)|[([]P?\d+[)\]] ?|(?:pit|p) ?
 /** A position or pace after the time (`21.090 (P3)`, `17.42/2`, `17.42 18/5:13.5`), or a mark. */
 const TIME_SUFFIX = /(?: ?[([]P?\d+[)\]]|\/\d{1,2}| \d+\/[\d:.]+| ?(?:pit|in|out|best|[ps]b|fl|[pb*★•)]+))$/i;
 const LAP_NUMBER = new RegExp(`^(?:${LAP_WORD}|pit|[lp#*'])?[ .#_]{0,2}(\\d{1,5})(?:[.,]0+)? ?[.:)p*]?$`, 'i');
-const SUMMARY_WORD =
-  /^(?:avg|av$|average|mean|median|best|fast|slow|worst|total|sum|hist|record|min|max|std|top\d|consist|ideal|optimal|theor|gap|laps$|moy|meill|mejor|melhor|media|promedio|miglior|schnitt|durchschn|gesamt|gemidd|ø)/;
+const SUMMARY_WORD = [
+  'avg?|average|mean|median|best|fast|fastest|slowest|worst|totals?|sum|hist|record|min|max|stde?v|stddev|top|gap|laps',
+  'consistency|ideal|optimal|theoretical|moy|moyenne|meilleur|mejor|melhor|media|promedio|migliore?|totale|beste',
+  'schnitt|durchschnitt|gesamt|gemiddelde?|ø',
+].join('|');
+const SUMMARY_LABEL = new RegExp(`^(?:${SUMMARY_WORD}){1,2}(?:${LAP_WORD}|s|time|zeit|\\d){0,4}$`);
 
 function stripTimeMarks(text: string): string {
   return text.replace(TIME_PREFIX, '').replace(TIME_SUFFIX, '');
@@ -27,6 +31,7 @@ export function isTimeText(text: string): boolean {
 
 /** Parses a non-negative number with a decimal point or comma, and optional digit grouping. */
 export function parseNumber(text: string): number | null {
+  if (text.length > MAX_VALUE_LENGTH) return null;
   if (/^\d+(?:[.,]\d+)?(?:e-\d+)?$/i.test(text)) return Number(text.replace(',', '.'));
   const match = /^(\d{1,3}([ ,.'’])\d{3}(?:\2\d{3})*)(?:[.,](\d+))?$/.exec(text);
   return match ? Number(`${match[1]?.replace(/\D/g, '')}.${match[3] ?? 0}`) : null;
@@ -49,5 +54,5 @@ export function hasTimeCell(row: Row): boolean {
 /** True for the rows under a list of laps: a rule of dashes, `Avg.`, `Best`, `Total`. */
 export function isSummaryRow(row: Row): boolean {
   const text = row.find((cell) => cell.text)?.text ?? '';
-  return /^\D/.test(text) && (/^[-=]{4,}$/.test(text) || SUMMARY_WORD.test(normalizeHeading(text)));
+  return /^\D/.test(text) && (/^[-=]{4,}$/.test(text) || SUMMARY_LABEL.test(normalizeHeading(text)));
 }

@@ -61,6 +61,13 @@ export function classifyHeading(text: string): ColumnRole | null {
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(heading))?.[0] ?? null;
 }
 
+/** Like `classifyHeading`, for text that may be a name. "Scott Speed" is one, although it contains a heading word. */
+export function classifyLabel(text: string): ColumnRole | null {
+  const role = classifyHeading(text);
+  const hasNameWord = text.split(' ').some((word) => /^\p{Lu}\p{L}{3,}$/u.test(word) && !classifyHeading(word));
+  return role === 'other' && hasNameWord ? null : role;
+}
+
 /** Returns the indexes of the columns that have one of `expectedRoles`, in the order of `expectedRoles`. */
 export function findRoleColumns(roles: readonly (ColumnRole | null)[], ...expectedRoles: ColumnRole[]): number[] {
   return expectedRoles.flatMap((expected) => roles.flatMap((role, index) => (role === expected ? [index] : [])));

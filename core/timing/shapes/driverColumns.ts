@@ -1,7 +1,7 @@
 import { calculateMedian } from '../../laps/statistics';
 import { isSummaryRow } from '../cells';
 import { getText, listColumnIndexes, listFilledTexts, type Row } from '../grid';
-import { classifyHeading, findRoleColumns } from '../headings';
+import { classifyLabel, findRoleColumns, type ColumnRole } from '../headings';
 import type { Run } from '../reading';
 import { calculateShare } from '../sequences';
 import { findLapColumn, isTimeColumn } from '../tables/columns';
@@ -13,6 +13,8 @@ import { parseTimeValues } from '../tables/timeValues';
 
 /** Competitors in one session lap within this ratio of each other; unrelated columns rarely do. */
 const MAX_PACE_RATIO = 1.5;
+/** A racer's own sheet may have a column a session instead. */
+const NAMING_ROLES: (ColumnRole | null)[] = [null, 'session'];
 
 /** Some RC reports follow each line of laps with a line of projected results, such as `18/05.5`. */
 function removePaceRows(rows: Row[]): Row[] {
@@ -41,14 +43,9 @@ function listColumnNames(table: Table, lapColumn: number): string[] {
   const isShifted =
     lapColumn === 0 && !table.roles[0] && getText(table.header, 0) !== '' && table.header.length < columnIndexes.length;
   const headings = columnIndexes.map((index) => getText(table.header, isShifted ? index - 1 : index));
-  return headings.map((heading, index) => (index === lapColumn || isMeasurementHeading(heading) ? '' : heading));
-}
-
-/** A full name such as "Scott Speed" or "Pit Beirer" can contain a heading word. */
-function isMeasurementHeading(heading: string): boolean {
-  const role = classifyHeading(heading);
-  const isFullName = heading.split(' ').some((word) => /^\p{Lu}\p{L}{3,}$/u.test(word) && !classifyHeading(word));
-  return role !== null && !(role === 'other' && isFullName);
+  return headings.map((heading, index) =>
+    index === lapColumn || !NAMING_ROLES.includes(classifyLabel(heading)) ? '' : heading,
+  );
 }
 
 function readColumnRun({ entries }: LapBlock, columnIndex: number, name: string): Run {

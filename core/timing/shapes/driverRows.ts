@@ -1,7 +1,7 @@
 import { calculateMedian } from '../../laps/statistics';
 import { hasTimeCell, isTimeText, isWordText, parseLapNumber, parseNumber, parseTimeCell } from '../cells';
 import { getText, listColumnIndexes, listFilledTexts, type Row } from '../grid';
-import { classifyHeading, findRoleColumns } from '../headings';
+import { classifyLabel, findRoleColumns } from '../headings';
 import type { Run } from '../reading';
 import { calculateShare } from '../sequences';
 import { isCounterColumn, isTimeColumn, joinLabel, readCaption } from '../tables/columns';
@@ -37,10 +37,15 @@ export function readDriverRows(table: Table): Run[] | null {
   const firstLapColumn = headings[0]?.columnIndex;
   if (firstLapColumn === undefined) return null;
   // A "Laps" column holds each line's offset (10, 20). If it counts by one, the headings are car numbers instead.
-  const offsetColumn = findRoleColumns(table.roles, 'lap', 'lapCount').find((index) => index === 0) ?? -1;
+  const offsetColumn =
+    findRoleColumns(table.roles, 'lap', 'lapCount').find(
+      (index) => index === 0 && !table.rows.some((row) => hasTimeCell(row) && isWordText(getText(row, 0))),
+    ) ?? -1;
   if (isCounterColumn(table.rows, offsetColumn)) return null;
-  const labelColumns = Array.from({ length: firstLapColumn }, (_, index) => index).filter((index) =>
-    ['car', 'index', 'name', 'session', null].includes(table.roles[index] ?? null),
+  const labelColumns = Array.from({ length: firstLapColumn }, (_, index) => index).filter(
+    (index) =>
+      ['car', 'index', 'name', 'session', null].includes(table.roles[index] ?? null) ||
+      (firstLapColumn === 1 && offsetColumn < 0),
   );
   const [carColumn] = findRoleColumns(table.roles, 'car');
 
@@ -55,12 +60,13 @@ export function readDriverRows(table: Table): Run[] | null {
       continue;
     }
     const label = joinLabel(labelColumns.map((index) => getText(row, index)));
-    if (!label.includes(' ') && ['other', 'best', 'clock'].includes(classifyHeading(label) ?? '')) continue;
+    const labelRole = classifyLabel(label);
+    if (labelRole && ['other', 'best', 'clock'].includes(labelRole)) continue;
 
     const isNameWrapped = isLineFull && carColumn !== undefined && !getText(row, carColumn) && !label.includes(' ');
     const isContinuation = labelColumns.length > 0 ? !label || isNameWrapped : !caption;
     if (runs.length === 0 || !isContinuation) {
-      runs.push({ label: label || caption, laps: [] });
+      runs.push({ label: label && labelRole !== 'time' && labelRole !== 'lapTime' ? label : caption, laps: [] });
       lapOffset = 0;
     }
     lapOffset = parseLapNumber(getText(row, offsetColumn)) ?? lapOffset;

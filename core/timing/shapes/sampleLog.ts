@@ -4,7 +4,7 @@ import { getText, type Grid } from '../grid';
 import type { RunLap } from '../reading';
 import { calculateShare, isPresent, listSteps, splitSegments } from '../sequences';
 import { numberLaps, type RawLap } from '../tables/numberLaps';
-import { parseTimeValues, subtractClock } from '../tables/timeValues';
+import { parseTimeValues, unwrapMidnight } from '../tables/timeValues';
 import { findSampleLayout, parseSampleClock, type SampleLayout } from './sampleLayout';
 
 interface Sample {
@@ -49,7 +49,7 @@ function listSegments(samples: Sample[]): Segment[] {
     2 * calculateMedian(listSteps(samples.map((sample) => sample.clockMs))),
   );
   const measureInterval = (start?: Sample, end?: Sample) =>
-    start && end ? subtractClock(end.clockMs, start.clockMs) : NaN;
+    start && end ? unwrapMidnight(end.clockMs - start.clockMs) : NaN;
   const isContinuous = (start?: Sample, end?: Sample) =>
     measureInterval(start, end) >= 0 && measureInterval(start, end) <= maxGapMs;
 

@@ -1,4 +1,5 @@
 import { calculateMedian } from '../../laps/statistics';
+import { MAX_LAP_TIME_MS } from '../../records/lapSet';
 import { isWordText, parseLapNumber } from '../cells';
 import { getText, listColumnIndexes, listColumnTexts, type Grid } from '../grid';
 import { findRoleColumns } from '../headings';
@@ -48,22 +49,28 @@ function guessBestColumn(table: Table, rows: Grid, lapCountColumn: number): numb
   return column ?? -1;
 }
 
+function isRanked(table: Table, rows: Grid): boolean {
+  return findRoleColumns(table.roles, 'position').some(
+    (index) => rows.length > 1 && rows.every((row, rowIndex) => parseLapNumber(getText(row, index)) === rowIndex + 1),
+  );
+}
+
 function isResultsBoard(table: Table, rows: Grid, labelColumns: number[], hasBest: boolean): boolean {
   const hasLapHeading = table.roles.includes('lap');
   if (labelColumns.length > 0 && hasDistinctValues(rows, labelColumns)) return rows.length > 1 || !hasLapHeading;
-  const isRanking = hasBest || findRoleColumns(table.roles, 'position').some((index) => isCounterColumn(rows, index));
-  const hasLapCounter = findRoleColumns(table.roles, 'lapCount', 'index').some((index) => isCounterColumn(rows, index));
-  return isRanking && !hasLapHeading && !hasLapCounter && !table.roles.includes('lapTime');
+  if (hasLapHeading || table.roles.includes('lapTime')) return false;
+  const hasLapCounter = findRoleColumns(table.roles, 'lapCount', 'index', 'car').some((index) =>
+    isCounterColumn(rows, index),
+  );
+  return isRanked(table, rows) || (hasBest && !hasLapCounter);
 }
 
 /** Reads a results board, which has a row a competitor and no laps. Returns `null` if the table has another shape. */
 export function readStandings(table: Table): Standing[] | null {
   const rows = listDataRows(table);
-  const hasBoardHeadings = findRoleColumns(table.roles, 'name', 'position').length > 0;
-  const headedLabels = findCompetitorColumns(
-    table,
-    hasBoardHeadings && !table.roles.includes('lapTime') ? -1 : findLapColumn(table),
-  ).labelColumns;
+  // Beside names or a ranking, a "No." column holds car numbers even if they happen to count up.
+  const hasCarNumbers = (table.roles.includes('name') || isRanked(table, rows)) && !table.roles.includes('lapTime');
+  const headedLabels = findCompetitorColumns(table, hasCarNumbers ? -1 : findLapColumn(table)).labelColumns;
   const labelColumns = headedLabels.length > 0 ? headedLabels : findUnheadedNames(table, rows);
   const bestColumns = findRoleColumns(table.roles, 'best');
   const headedBestColumn = bestColumns.find((index) => isTimeColumn(rows, index));
@@ -75,7 +82,8 @@ export function readStandings(table: Table): Standing[] | null {
   const bestTimes = parseTimeValues(rows.map((row) => getText(row, bestColumn)));
   return rows
     .map((row, index): Standing => {
-      const bestLapMs = bestTimes[index] || null;
+      const timeMs = bestTimes[index];
+      const bestLapMs = timeMs && timeMs <= MAX_LAP_TIME_MS ? timeMs : null;
       const doubt =
         row[bestColumn]?.doubt ?? (bestLapMs && headedBestColumn === undefined ? 'unsure_column' : undefined);
       return {

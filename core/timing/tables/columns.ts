@@ -4,7 +4,9 @@ import { findRoleColumns } from '../headings';
 import { calculateShare, isPresent, listSteps } from '../sequences';
 import type { Table } from './splitTables';
 
-const STATUS_WORD = /\b(?:flag|caution|pit|out|in|dnf|dns|dq|n\/a|nan|page)\b/i;
+const STATUS_TEXT =
+  /\b(?:flag|caution|page \d+)\b|^[\d -]*(?:pit|out|in|dnf|dns|dq|n\/a|nan)(?: ?(?:in|out|stop|lap))?[\d -]*$/i;
+const MAX_UNHEADED_KEY_COLUMNS = 6;
 const MAX_LABEL_LENGTH = 120;
 
 /** True if the column mostly counts up, or mostly down, by one. */
@@ -37,7 +39,7 @@ export function joinLabel(texts: readonly string[]): string {
 /** Returns the text of a row that may name a competitor, or `''` for a flag, status or summary row. */
 export function readCaption(row: Row): string {
   const caption = joinLabel(listFilledTexts(row));
-  return STATUS_WORD.test(caption) || !isWordText(caption) ? '' : caption;
+  return STATUS_TEXT.test(caption) || !isWordText(caption) ? '' : caption;
 }
 
 /** Returns the index of the lap number column, or -1. */
@@ -47,8 +49,15 @@ export function findLapColumn(table: Table): number {
     (index) => calculateShare(listColumnTexts(rows, index), (text) => parseLapNumber(text) !== null) >= 0.5,
   );
   const canCountLaps = (index: number) => ['index', 'car', null].includes(table.roles[index] ?? null);
+  // A field's laps in lap order repeat each number once a competitor.
+  const listChangedRows = (index: number) =>
+    rows.filter((row, rowIndex) => getText(row, index) !== getText(rows[rowIndex - 1], index));
+  const columnIndexes = listColumnIndexes(rows).filter(canCountLaps);
   return (
-    headedColumn ?? listColumnIndexes(rows).find((index) => canCountLaps(index) && isCounterColumn(rows, index)) ?? -1
+    headedColumn ??
+    columnIndexes.find((index) => isCounterColumn(rows, index)) ??
+    columnIndexes.find((index) => table.header.length === 0 && isCounterColumn(listChangedRows(index), index)) ??
+    -1
   );
 }
 
@@ -56,6 +65,21 @@ export interface CompetitorColumns {
   /** The column that tells competitors apart, or -1. A car number outranks a name, since drivers can share a car. */
   keyColumn: number;
   labelColumns: number[];
+}
+
+/** Where lap numbers repeat, finds the column without a known heading that makes each row unique again. */
+function findUnheadedKeyColumns(table: Table, lapColumn: number): number[] {
+  const rows = listDataRows(table).filter((row) => getText(row, lapColumn));
+  const countValues = (...columns: number[]) =>
+    new Set(rows.map((row) => columns.map((index) => getText(row, index)).join())).size;
+  if (countValues(lapColumn) > rows.length * 0.7) return [];
+  const isKey = (index: number) =>
+    countValues(index) * 2 <= rows.length && countValues(index, lapColumn) === rows.length;
+  const columnIndexes = listColumnIndexes(rows).filter((index) => !table.roles[index]);
+  return columnIndexes
+    .slice(0, MAX_UNHEADED_KEY_COLUMNS)
+    .filter((index) => isKey(index) && !isTimeColumn(rows, index))
+    .slice(0, 1);
 }
 
 export function findCompetitorColumns(table: Table, lapColumn: number): CompetitorColumns {
@@ -70,6 +94,7 @@ export function findCompetitorColumns(table: Table, lapColumn: number): Competit
   const columns = [carColumn, ...(personColumns.length > 0 ? personColumns : nameColumns).slice(0, 2)].filter(
     isPresent,
   );
-  const labelColumns = columns.length > 0 ? columns : findRoleColumns(table.roles, 'transponder').filter(isUsable);
+  const headedColumns = columns.length > 0 ? columns : findRoleColumns(table.roles, 'transponder').filter(isUsable);
+  const labelColumns = headedColumns.length > 0 ? headedColumns : findUnheadedKeyColumns(table, lapColumn);
   return { keyColumn: labelColumns[0] ?? -1, labelColumns };
 }

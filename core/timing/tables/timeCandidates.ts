@@ -6,7 +6,7 @@ import { calculateShare, isPresent, listSteps, sumValues } from '../sequences';
 import { isCounterColumn, isTimeColumn } from './columns';
 import type { LapBlock } from './lapBlocks';
 import type { Table } from './splitTables';
-import { parseTimeValues, subtractClock } from './timeValues';
+import { parseTimeValues, unwrapMidnight } from './timeValues';
 
 /** How strongly a column is known to hold the lap times. */
 export const EVIDENCE = { none: 0, runningTotal: 1, timeHeading: 2, arithmetic: 3, lapTimeHeading: 4 } as const;
@@ -40,14 +40,13 @@ function parseBlockTimes(table: Table, blocks: readonly LapBlock[], columnIndex:
 }
 
 /** Lap times can rise by chance, but not by about a lap each time, nor by seconds for many laps in a row. */
-function isRunningTotal(times: readonly BlockTimes[]): boolean {
+function isRunningTotal(times: readonly BlockTimes[], isNumbered: boolean): boolean {
   const values = times.map((blockTimes) => blockTimes.filter(isPresent));
-  const steps = values.flatMap(listSteps);
+  const steps = values.flatMap(listSteps).map(unwrapMidnight);
   if (calculateShare(steps, (step) => step > 0) < 0.9) return false;
-  // Laps also rise steadily as tires wear, but only the clock of a log without a lap column doubles.
-  if (calculateMedian(steps) < MIN_LAP_MS)
-    return steps.length >= 5 && sumValues(steps) > (values[0]?.[0] ?? 0) * values.length;
   const firstMs = values[0]?.[0] ?? 0;
+  // Small steps are either tire wear or, if they go on and on, the clock of a log without a lap column.
+  if (calculateMedian(steps) < MIN_LAP_MS) return steps.length >= (firstMs < MIN_LAP_MS ? 5 : 30) && !isNumbered;
   return steps.length >= 5 || firstMs > MAX_LAP_MS || (steps.length >= 2 && Math.min(...steps) >= firstMs * 0.7);
 }
 
@@ -59,7 +58,7 @@ function deriveLapTimes(totals: BlockTimes, { entries }: LapBlock): BlockTimes {
     if (index === 0) return (lapNumber ?? 1) === 1 && totalMs < medianStepMs * 3 ? totalMs : null;
     const previousMs = totals[index - 1] ?? null;
     const hasSkippedLap = (lapNumber ?? 0) - (entries[index - 1]?.lapNumber ?? Infinity) > 1;
-    return previousMs === null || hasSkippedLap ? null : subtractClock(totalMs, previousMs);
+    return previousMs === null || hasSkippedLap ? null : unwrapMidnight(totalMs - previousMs);
   });
 }
 
@@ -88,7 +87,8 @@ function listColumnCandidates(table: Table, blocks: readonly LapBlock[], columnI
   const times = parseBlockTimes(table, blocks, columnIndex);
   const stated = { columnIndex, evidence: EVIDENCE.none, isDerived: false, times };
   if (role === 'lapTime') return [{ ...stated, evidence: EVIDENCE.lapTimeHeading }];
-  if (isRunningTotal(times)) {
+  const isNumbered = findRoleColumns(table.roles, 'lap', 'lapCount').length > 0;
+  if (isRunningTotal(times, isNumbered)) {
     const derivedTimes = blocks.map((block, index) => deriveLapTimes(times[index] ?? [], block));
     const evidence = role ? EVIDENCE.runningTotal : EVIDENCE.none;
     const derived = { columnIndex, evidence, isDerived: true, times: derivedTimes };

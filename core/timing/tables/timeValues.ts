@@ -6,13 +6,12 @@ const DAY_MS = 86_400_000;
 const DATE_TIME = /^\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}[T ](\d{1,2}:\d\d:\d\d(?:[.,]\d+)?) ?(?:Z|UTC|[+-][\d:]+)?$/i;
 
 /** Parses a duration, a time of day, or the time of day of a timestamp, in milliseconds. */
-export function parseClockCell(text: string): number | null {
+function parseClockCell(text: string): number | null {
   return parseTimeCell(DATE_TIME.exec(text)?.[1] ?? text);
 }
 
-/** Returns `endMs - startMs`, allowing for a time of day that passes midnight. */
-export function subtractClock(endMs: number, startMs: number): number {
-  const differenceMs = endMs - startMs;
+/** Corrects the difference of two times of day that lie on either side of midnight. */
+export function unwrapMidnight(differenceMs: number): number {
   return differenceMs < -DAY_MS * 0.9 ? differenceMs + DAY_MS : differenceMs;
 }
 

@@ -1,0 +1,412 @@
+import { readTimingFile } from './readTimingFile';
+
+const TIMES = [48320, 46915, 46702, 46788];
+const OTHER_TIMES = [49107, 47560, 47233];
+
+function readLines(...lines: string[]) {
+  return readTimingFile(Buffer.from(lines.join('\n')));
+}
+
+async function readRuns(...lines: string[]) {
+  const { runs } = await readLines(...lines);
+  return runs.map((run) => [run.label, run.laps.map((lap) => lap.timeMs)]);
+}
+
+describe('one competitor', () => {
+  test.each<[string, string[]]>([
+    ['one time a line', ['48.320', '46.915', '46.702', '46.788']],
+    ['one time a line with decimal commas', ['48,320', '46,915', '46,702', '46,788']],
+    ['one time a line under a name', ['Ana Diaz', '48.320', '46.915', '46.702', '46.788']],
+    ['one time a line under "Laps"', ['Laps', '48.320', '46.915', '46.702', '46.788']],
+    ['one line of times', ['48.320, 46.915, 46.702, 46.788']],
+    ['a numbered list', ['1. 48.320', '2. 46.915', '3. 46.702', '4. 46.788']],
+    ['labelled laps', ['Lap 1: 48.320 (P6)', 'Lap 2: 46.915 (P4)', 'Lap 3: 46.702 (P3)', 'Lap 4: 46.788 (P3)']],
+    ['labelled laps without spaces', ['Lap1:48.320', 'Lap2:46.915', 'Lap3:46.702', 'Lap4:46.788']],
+    ['labelled laps with dashes', ['Lap 1 - 48.320s', 'Lap 2 - 46.915s', 'Lap 3 - 46.702s', 'Lap 4 - 46.788s']],
+    [
+      'labelled laps beside an average',
+      [
+        'Lap\tPace\tAvg',
+        'Lap 1: 48.320 (P6)\t7/5:38.240\t48.320',
+        'Lap 2: 46.915 (P4)\t7/5:33.323\t47.618',
+        'Lap 3: 46.702 (P3)\t7/5:31.186\t47.312',
+        'Lap 4: 46.788 (P3)\t7/5:30.269\t47.181',
+      ],
+    ],
+    ['newest first', ['LAP,TIME,GAP', '4,46.788,+0.086', '3,46.702,+0.000', '2,46.915,+0.213', '1,48.320,+1.618']],
+    ['sorted by time', ['Lap,Time', '3,46.702', '4,46.788', '2,46.915', '1,48.320']],
+    ['a wrapped list', ['Lap,Time,Lap,Time', '1,48.320,3,46.702', '2,46.915,4,46.788']],
+    ['a wrapped list without a header', ['1 48.320 3 46.702', '2 46.915 4 46.788']],
+    ['elapsed time only', ['Lap,Elapsed', '1,48.320', '2,1:35.235', '3,2:21.937', '4,3:08.725']],
+    ['elapsed time headed "Time"', ['Lap,Time', '1,48.320', '2,1:35.235', '3,2:21.937', '4,3:08.725']],
+    [
+      'time of day across midnight',
+      ['Lap,Time of Day', '0,23:59:00.000', '1,23:59:48.320', '2,00:00:35.235', '3,00:01:21.937', '4,00:02:08.725'],
+    ],
+    ['whole milliseconds without a header', ['1,48320', '2,46915', '3,46702', '4,46788']],
+    [
+      'fractions of a day',
+      ['Lap,Time', '1,0.000559259259', '2,0.000542997685', '3,0.000540532407', '4,0.000541527778'],
+    ],
+    [
+      '"#" as the lap number',
+      ['#,Time,Best', '1,48.320,48.320', '2,46.915,46.915', '3,46.702,46.702', '4,46.788,46.702'],
+    ],
+    [
+      '"No." as the lap number beside a position',
+      ['No.,Time,Pos', '1,48.320,5', '2,46.915,4', '3,46.702,4', '4,46.788,2'],
+    ],
+    [
+      'times headed "Lap"',
+      ['#,Lap,Total', '1,48.320,48.320', '2,46.915,1:35.235', '3,46.702,2:21.937', '4,46.788,3:08.725'],
+    ],
+    [
+      'German headings',
+      ['Runde;Uhrzeit;Rundenzeit', '1;13:00:48;48,320', '2;13:01:35;46,915', '3;13:02:21;46,702', '4;13:03:08;46,788'],
+    ],
+    [
+      'a notes column',
+      ['Lap,Time,Notes', '1,48.320,cold tires', '2,46.915,better', '3,46.702,"good, tidy"', '4,46.788,traffic'],
+    ],
+    ['an unbalanced quote', ['Lap,Time,Notes', '1,48.320,"cold', '2,46.915,', '3,46.702,', '4,46.788,']],
+    ['an unlabelled total', ['Lap,Time', '1,48.320', '2,46.915', '3,46.702', '4,46.788', ',3:08.725']],
+    [
+      'a summary above the laps',
+      ['Best lap,46.702', 'Average,47.181', 'Lap,Time', '1,48.320', '2,46.915', '3,46.702', '4,46.788'],
+    ],
+    ['a repeated header', ['Lap,Time', '1,48.320', '2,46.915', 'Club night', 'Lap,Time', '3,46.702', '4,46.788']],
+    ['overlapping copies', ['Lap,Time', '1,48.320', '2,46.915', '3,46.702', '3,46.702', '4,46.788']],
+    [
+      'text copied from a PDF',
+      [
+        'Lap Lap Tm Diff Time of Day',
+        '1 48.320 +1.618 13:00:48.320',
+        '2 46.915 +0.213 13:01:35.235',
+        '3 46.702 13:02:21.937',
+        '4 46.788 +0.086 13:03:08.725',
+      ],
+    ],
+    [
+      'a table copied one cell a line',
+      [
+        'Lap',
+        'Lap Time',
+        'Diff',
+        'Speed',
+        '1',
+        '48.320',
+        '1.618',
+        '61.2 km/h',
+        '2',
+        '46.915',
+        '0.213',
+        '63.0 km/h',
+        '3',
+        '46.702',
+        '-',
+        '63.3 km/h',
+        '4',
+        '46.788',
+        '0.086',
+        '63.2 km/h',
+      ],
+    ],
+    [
+      'a Markdown table',
+      ['| Lap | Time |', '|---|---|', '| 1 | 48.320 |', '| 2 | 46.915 |', '| 3 | **46.702** |', '| 4 | 46.788 |'],
+    ],
+    ['a transposed table', ['Lap,1,2,3,4', 'Time,48.320,46.915,46.702,46.788', 'Speed,61.2,63.0,63.3,63.2']],
+    [
+      'a lap time on every sample',
+      [
+        'Time,Lap,Lap Time',
+        ...[
+          '0,1,48.320',
+          '48,1,48.320',
+          '48.3,2,46.915',
+          '95,2,46.915',
+          '95.2,3,46.702',
+          '141,3,46.702',
+          '141.9,4,46.788',
+          '160,4,46.788',
+          '188,4,46.788',
+        ],
+      ],
+    ],
+  ])('%s', async (_layout, lines) => {
+    const { runs } = await readLines(...lines);
+
+    expect(runs.map((run) => run.laps)).toEqual([TIMES.map((timeMs, index) => ({ lapNumber: index + 1, timeMs }))]);
+  });
+});
+
+describe('several competitors', () => {
+  test.each<[string, string[]]>([
+    [
+      'columns without the corner cell',
+      ['Ana Diaz\tBo Lund', '1\t48.320\t49.107', '2\t46.915\t47.560', '3\t46.702\t47.233', '4\t46.788'],
+    ],
+    ['columns without lap numbers', ['Ana Diaz,Bo Lund', '48.320,49.107', '46.915,47.560', '46.702,47.233', '46.788,']],
+    [
+      'columns with positions',
+      [
+        '#Laps\tAna Diaz\tBo Lund',
+        '0\t(0) 00.000\t(0) 00.000',
+        '1\t(1) 48.320\t(2) 49.107',
+        '2\t(1) 46.915\t(2) 47.560',
+        '3\t(1) 46.702\t(2) 47.233',
+        '4\t(1) 46.788\t',
+      ],
+    ],
+    [
+      'columns aligned with spaces',
+      [
+        'Lap  Ana Diaz  Bo Lund',
+        '1    48.320    49.107',
+        '2    46.915    47.560',
+        '3    46.702    47.233',
+        '4    46.788',
+      ],
+    ],
+    [
+      'columns under a results board',
+      [
+        'Pos,Name,Laps,Best',
+        '1,Ana Diaz,4,46.702',
+        '2,Bo Lund,3,47.233',
+        ',Ana Diaz,Bo Lund',
+        '1,48.320,49.107',
+        '2,46.915,47.560',
+        '3,46.702,47.233',
+        '4,46.788,',
+      ],
+    ],
+    [
+      'columns headed by car number',
+      [
+        'Pos,Kart,Name,Best',
+        '1,14,Ana Diaz,46.702',
+        '2,7,Bo Lund,47.233',
+        'Lap,14,7',
+        '1,48.320,49.107',
+        '2,46.915,47.560',
+        '3,46.702,47.233',
+        '4,46.788,',
+      ],
+    ],
+    [
+      'lists side by side',
+      [
+        'Ana Diaz,,Bo Lund,',
+        'Lap,Time,Lap,Time',
+        '1,48.320,1,49.107',
+        '2,46.915,2,47.560',
+        '3,46.702,3,47.233',
+        '4,46.788,,',
+      ],
+    ],
+    [
+      'names above repeated headings',
+      [
+        ',Ana Diaz,,Bo Lund',
+        'Lap,Time,Pos,Time,Pos',
+        '1,48.320,1,49.107,2',
+        '2,46.915,1,47.560,2',
+        '3,46.702,1,47.233,2',
+        '4,46.788,1,,',
+      ],
+    ],
+    [
+      'stacked lists',
+      [
+        'Ana Diaz',
+        'Lap,Time',
+        '1,48.320',
+        '2,46.915',
+        '3,46.702',
+        '4,46.788',
+        'Bo Lund',
+        'Lap,Time',
+        '1,49.107',
+        '2,47.560',
+        '3,47.233',
+      ],
+    ],
+    [
+      'stacked lists copied from a PDF',
+      [
+        'Lap Lap Tm Diff',
+        '(14) Ana Diaz',
+        '1 48.320 +1.618',
+        '2 46.915 +0.213',
+        '3 46.702',
+        '4 46.788 +0.086',
+        '(7) Bo Lund',
+        '1 49.107 +1.874',
+        '2 47.560 +0.327',
+        '3 47.233',
+      ],
+    ],
+    [
+      'wrapped rows under a sector table',
+      [
+        'Rnk,Kart,Driver,Sector 1,Best lap',
+        '1,14,Ana Diaz,21.943,46.702',
+        '2,7,Bo Lund,22.633,47.233',
+        'Kart,Driver,1,2,3,Avg,Record',
+        '14,Ana Diaz,48.320,46.915,46.702,47.181,46.120',
+        ',,46.788',
+        '7,Bo Lund,49.107,47.560,47.233,47.967,46.950',
+      ],
+    ],
+    [
+      'rows headed "Lap 1"',
+      [
+        'Name,Lap 1,Lap 2,Lap 3,Lap 4,Best',
+        'Ana Diaz,48.320,46.915,46.702,46.788,46.702',
+        'Bo Lund,49.107,47.560,47.233,,47.233',
+      ],
+    ],
+    ['rows without a header', ['Ana Diaz 48.320 46.915 46.702 46.788', 'Bo Lund 49.107 47.560 47.233']],
+    [
+      'a matrix a driver',
+      [
+        '14 - Ana Diaz',
+        'Laps,1,2,3',
+        ',48.320,46.915,46.702',
+        '3,46.788',
+        '7 - Bo Lund',
+        'Laps,1,2,3',
+        ',49.107,47.560,47.233',
+      ],
+    ],
+    [
+      'merged name cells',
+      [
+        'Driver,Lap,Time',
+        'Ana Diaz,1,48.320',
+        ',2,46.915',
+        ',3,46.702',
+        ',4,46.788',
+        'Bo Lund,1,49.107',
+        ',2,47.560',
+        ',3,47.233',
+      ],
+    ],
+    [
+      'rows in lap order',
+      [
+        'Lap,Driver,Time',
+        '1,Ana Diaz,48.320',
+        '1,Bo Lund,49.107',
+        '2,Ana Diaz,46.915',
+        '2,Bo Lund,47.560',
+        '3,Ana Diaz,46.702',
+        '3,Bo Lund,47.233',
+        '4,Ana Diaz,46.788',
+      ],
+    ],
+    [
+      'rows in lap order under an unknown heading',
+      [
+        'Lap,Who,Time',
+        '1,Ana Diaz,48.320',
+        '1,Bo Lund,49.107',
+        '2,Ana Diaz,46.915',
+        '2,Bo Lund,47.560',
+        '3,Ana Diaz,46.702',
+        '3,Bo Lund,47.233',
+        '4,Ana Diaz,46.788',
+      ],
+    ],
+    [
+      'rows in lap order without a header',
+      [
+        'Ana Diaz,1,48.320',
+        'Bo Lund,1,49.107',
+        'Ana Diaz,2,46.915',
+        'Bo Lund,2,47.560',
+        'Ana Diaz,3,46.702',
+        'Bo Lund,3,47.233',
+        'Ana Diaz,4,46.788',
+      ],
+    ],
+    [
+      'a fixed-width report with pace lines',
+      [
+        '_______Driver___Car#____Laps____RaceTime____Fast Lap_',
+        'Ana Diaz         #1       4     3:08.725      46.702',
+        'Bo Lund         #12       3     2:23.900      47.233',
+        ' ____1___ ____2___',
+        ' 1/48.320',
+        '   7/38.2',
+        ' 1/46.915',
+        '   7/33.3',
+        ' 1/46.702',
+        '   7/31.1',
+        ' 1/46.788',
+        '   7/30.2',
+        ' -------- --------',
+        '   3:08.7',
+        ' ___11___ ___12___',
+        '          2/49.107',
+        '          2/47.560',
+        '          2/47.233',
+      ],
+    ],
+  ])('%s', async (_layout, lines) => {
+    expect(await readRuns(...lines)).toEqual([
+      [expect.stringContaining('Ana Diaz'), TIMES],
+      [expect.stringContaining('Bo Lund'), OTHER_TIMES],
+    ]);
+  });
+
+  test.each(['Scott Speed', 'Summer Best', 'Pit Lane Racing', 'Minh'])(
+    'a driver named %s is not a summary or a heading',
+    async (name) => {
+      const expected = [
+        ['Ana Diaz', [48320, 46915]],
+        [name, [49107, 47560]],
+      ];
+
+      expect(
+        await readRuns('Driver,Time', 'Ana Diaz,48.320', 'Ana Diaz,46.915', `${name},49.107`, `${name},47.560`),
+      ).toEqual(expected);
+      expect(await readRuns(`Lap,Ana Diaz,${name}`, '1,48.320,49.107', '2,46.915,47.560')).toEqual(expected);
+      expect(await readRuns('Ana Diaz', '48.320', '46.915', name, '49.107', '47.560')).toEqual(expected);
+    },
+  );
+
+  test('sessions of one competitor are separate runs', async () => {
+    expect(
+      await readRuns('Session,Lap,Time', 'Heat,1,48.320', 'Heat,2,46.915', 'Final,1,46.702', 'Final,2,46.788'),
+    ).toEqual([
+      ['Heat', [48320, 46915]],
+      ['Final', [46702, 46788]],
+    ]);
+  });
+});
+
+describe('tables without laps', () => {
+  test.each<[string, string[]]>([
+    ['a menu', ['Item,Price', 'Burger,8.50', 'Fries,3.75', 'Cola,2.25']],
+    ['a numbered menu', ['1 Burger 8.50', '2 Fries 3.75', '3 Chili 6.25']],
+    ['a live board', ['Pos,Name,Last,Best', '1,Ana Diaz,46.161,45.631', '2,Bo Lund,47.109,46.044']],
+    ['a board without a header', ['1 Ana Diaz 46.161 45.631', '2 Bo Lund 47.109 46.044', '3 Cy Park 46.751 46.224']],
+    ['a board without names', ['Pos,Laps,Time', '1,12,14:20.118', '2,11,14:31.500', '3,10,14:25.007']],
+    [
+      'a practice board with the number of the best lap',
+      ['POS;NUMBER;LAP;TIME;LAPS', '1;13;9;2:23.341;11', '2;31;10;2:23.929;13', '3;16;11;2:24.109;12'],
+    ],
+    [
+      'a log without a lap column',
+      ['Time,Speed', ...Array.from({ length: 50 }, (_, index) => `${(index / 10).toFixed(1)},61.2`)],
+    ],
+    [
+      'a log that starts late',
+      ['Time,Speed', ...Array.from({ length: 50 }, (_, index) => `${(100 + index / 10).toFixed(1)},61.2`)],
+    ],
+  ])('%s', async (_layout, lines) => {
+    expect(await readRuns(...lines)).toEqual([]);
+  });
+});
