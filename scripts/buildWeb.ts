@@ -1,20 +1,12 @@
-import { execFileSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { runExpoExport } from './expoExport';
 
 const OUTPUT_DIRECTORY = 'dist/web';
 const COMPRESSIBLE_FILE_PATTERN = /\.(js|css|html|wasm|ttf|ico)$/;
-
-function exportBundle() {
-  const exportArguments = ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
-}
 
 async function writeServiceWorker() {
   const { warnings } = await generateSW({
@@ -41,7 +33,7 @@ async function writeCompressedCopies(filePath: string) {
 }
 
 async function buildWeb() {
-  exportBundle();
+  runExpoExport(['--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
   await writeServiceWorker();
   const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
   const compressibleNames = fileNames.filter((name) => COMPRESSIBLE_FILE_PATTERN.test(name));
