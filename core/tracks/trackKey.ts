@@ -4,3 +4,7 @@ import { foldText } from '../search/foldText';
 export function deriveTrackKey(trackName: string): string {
   return foldText(trackName).replace(/\s/g, '');
 }
+
+export function isSameTrack(firstName: string, secondName: string): boolean {
+  return deriveTrackKey(firstName) === deriveTrackKey(secondName);
+}
