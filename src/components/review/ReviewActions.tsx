@@ -1,6 +1,5 @@
 import { formatDateWithWeekday } from '@crossweight/core/dates/calendarDates';
 import { summarizeWeekend } from '@crossweight/core/insights/weekendSummary';
-import type { Session } from '@crossweight/core/records/session';
 import type { Setup } from '@crossweight/core/records/setup';
 import { getTemplate } from '@crossweight/core/templates/templates';
 import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
@@ -32,12 +31,9 @@ export function ReviewActions({ timeline: { weekend, vehicle, entries } }: { tim
     navigation.navigate('Compare', { leftSetupId: first?.session.setupId, rightSetupId: other?.session.setupId });
   }
 
-  function keepSetup(session: Session, setup: Setup) {
+  function keepSetup(setup: Setup) {
     setIsPicking(false);
-    return keepAsBaseSetup(
-      setup,
-      joinDetails(weekend.track, getSessionName(session), describeTrackState(template, session)),
-    );
+    return keepAsBaseSetup(setup);
   }
 
   return (
@@ -62,7 +58,7 @@ export function ReviewActions({ timeline: { weekend, vehicle, entries } }: { tim
                       describeTrackState(template, session),
                       formatBestLap(bestLapMs),
                     )}
-                    onPress={() => keepSetup(session, setup)}
+                    onPress={() => keepSetup(setup)}
                   />
                 ),
             )}

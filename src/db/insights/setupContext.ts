@@ -7,6 +7,7 @@ import type { Vehicle } from '@crossweight/core/records/vehicle';
 import type { Weekend } from '@crossweight/core/records/weekend';
 import type { Reader } from '../database';
 import { getRecord, listRecords } from '../records';
+import { listSessionLaps } from '../timing/sessionLaps';
 
 export const SETUP_CONTEXT_TABLES = ['vehicles', 'weekends', 'sessions', 'setups', 'feedbacks', 'lap_sets'] as const;
 
@@ -26,13 +27,11 @@ export interface SetupContext {
 }
 
 async function loadRun(reader: Reader, session: Session): Promise<SetupRun | null> {
-  const childQuery = { where: 'session_id = ?', parameters: [session.id] };
-  const [weekend, [feedback = null], [lapSet]] = await Promise.all([
+  const [weekend, [feedback = null], laps] = await Promise.all([
     getRecord(reader, 'weekend', session.weekendId),
-    listRecords(reader, 'feedback', childQuery),
-    listRecords(reader, 'lapSet', childQuery),
+    listRecords(reader, 'feedback', { where: 'session_id = ?', parameters: [session.id] }),
+    listSessionLaps(reader, session.id),
   ]);
-  const laps = lapSet?.laps ?? [];
   return weekend && { session, weekend, feedback, laps, bestLapMs: summarizeLaps(laps).bestLapMs ?? session.bestLapMs };
 }
 

@@ -1,9 +1,10 @@
 import { MAX_QUERY_LENGTH } from '@crossweight/core/search/searchTerms';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FixedContent } from '../../components/common/FixedContent';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { SearchBar } from '../../components/search/SearchBar';
+import { SearchField } from '../../components/common/SearchField';
 import type { SearchKind } from '../../components/search/searchHits';
 import { SearchResultList } from '../../components/search/SearchResultList';
 import { SEARCH_TABLES, searchNotebook } from '../../db/search/searchNotebook';
@@ -38,13 +39,15 @@ export function SearchScreen() {
 
   return (
     <ScreenLayout title={t('search.title')}>
-      <SearchBar
-        autoFocus
-        label={t('search.field')}
-        maxLength={MAX_QUERY_LENGTH}
-        value={text}
-        onChangeText={changeText}
-      />
+      <FixedContent>
+        <SearchField
+          autoFocus
+          label={t('search.field')}
+          maxLength={MAX_QUERY_LENGTH}
+          value={text}
+          onChangeText={changeText}
+        />
+      </FixedContent>
       <QueryView query={query}>
         {(results) => <MemoizedResultList results={results} today={today} limits={limits} onShowMore={showMore} />}
       </QueryView>

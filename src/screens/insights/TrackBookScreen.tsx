@@ -1,12 +1,13 @@
 import { filterTracks } from '@crossweight/core/tracks/trackNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FixedContent } from '../../components/common/FixedContent';
 import { ListContent } from '../../components/common/ListContent';
 import { ListRow, RowGroup } from '../../components/common/ListRow';
 import { MessageView } from '../../components/common/MessageView';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { SearchBar } from '../../components/search/SearchBar';
+import { SearchField } from '../../components/common/SearchField';
 import { listTrackBookEntries, type TrackBookEntry } from '../../db/tracks/trackList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useCurrentTime';
@@ -40,7 +41,9 @@ function TrackList({ entries, today }: { entries: TrackBookEntry[]; today: strin
   return (
     <>
       {(entries.length >= MIN_SEARCHABLE_COUNT || text !== '') && (
-        <SearchBar label={t('tracks.find')} value={text} onChangeText={setText} />
+        <FixedContent>
+          <SearchField label={t('tracks.find')} value={text} onChangeText={setText} />
+        </FixedContent>
       )}
       <ListContent
         data={filterTracks(entries, text)}

@@ -1,6 +1,5 @@
 import { MAX_NAME_LENGTH } from '@crossweight/core/records/fields';
 import { getClassName } from '@crossweight/core/templates/catalog';
-import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/common/ActionBar';
@@ -16,31 +15,27 @@ import { Section, SectionLabel } from '../../components/common/Section';
 import { TextField } from '../../components/common/TextField';
 import { ShareRow } from '../../components/sharing/ShareRow';
 import { SnapshotContents } from '../../components/sharing/SnapshotContents';
-import { loadSetupContext, SETUP_CONTEXT_TABLES, type SetupContext } from '../../db/insights/setupContext';
-import { listActiveShares } from '../../db/shares/shareQueries';
+import { loadShareSource, type ShareSource } from '../../db/shares/shareQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useShareActions } from '../../hooks/useShareActions';
-import { joinDetails } from '../../i18n/joinDetails';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ShareSetupScreen({ route }: ScreenProps<'ShareSetup'>) {
   const { t } = useTranslation('sharing');
-  const query = useLiveQuery(SETUP_CONTEXT_TABLES, loadSetupContext, route.params.setupId);
-  const vehicle = query.data?.vehicle;
+  const query = useLiveQuery(['vehicles', 'setups', 'shares'], loadShareSource, route.params.setupId);
+  const templateId = query.data?.templateId;
   return (
-    <ScreenLayout title={t('share.title')} subtitle={vehicle && getClassName(vehicle.templateId)}>
-      <QueryView query={query}>{(context) => <ShareForm {...context} />}</QueryView>
+    <ScreenLayout title={t('share.title')} subtitle={templateId && getClassName(templateId)}>
+      <QueryView query={query}>{(source) => <ShareForm {...source} />}</QueryView>
     </ScreenLayout>
   );
 }
 
-function ShareForm({ setup, vehicle, run }: SetupContext) {
+function ShareForm({ setup, templateId, defaultName, activeShares }: ShareSource) {
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
   const { createShare, isPending } = useShareActions();
-  const { data: activeShares = [] } = useLiveQuery(['shares'], listActiveShares, setup.id);
-  const defaultName = run ? joinDetails(getSessionName(run.session), run.weekend.track) : setup.name;
   const [name, setName] = useState(defaultName.slice(0, MAX_NAME_LENGTH));
   const [includeNote, setIncludeNote] = useState(true);
 
@@ -79,7 +74,7 @@ function ShareForm({ setup, vehicle, run }: SetupContext) {
             <CheckboxRow title={t('share.includeNote')} isChecked={includeNote} onChange={setIncludeNote} />
           </RowGroup>
         )}
-        <SnapshotContents templateId={vehicle.templateId} values={setup.values} note={includeNote ? setup.note : ''} />
+        <SnapshotContents templateId={templateId} values={setup.values} note={includeNote ? setup.note : ''} />
       </ScrollContent>
       <ActionBar>
         <PillButton label={t('share.create')} isLoading={isPending} onPress={submitShare} />
