@@ -29,7 +29,11 @@ export function describeTrackState(template: ClassTemplate, { trackState }: Pick
 }
 
 /** For example "Slick · 72 °F · wind into turn 1". */
-export function describeConditions(template: ClassTemplate, session: Session, preferences: UnitPreferences): string {
+export function describeConditions(
+  template: ClassTemplate,
+  session: Pick<Session, 'trackState' | 'airTempC' | 'conditions'>,
+  preferences: UnitPreferences,
+): string {
   return joinDetails(
     describeTrackState(template, session),
     session.airTempC !== null && formatTemperature(session.airTempC, preferences),
