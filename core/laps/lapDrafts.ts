@@ -1,6 +1,6 @@
 import { MAX_LAPS_PER_SESSION, type Lap } from '../records/lapSet';
 import { markImplausibleLaps } from '../timing/doubts';
-import type { DoubtCode, RunLap } from '../timing/reading';
+import type { DoubtCode, Run, RunLap } from '../timing/reading';
 import { sortLaps } from './combineLaps';
 import { formatLapTime } from './formatLapTime';
 import { parseLapTime } from './parseLapTime';
@@ -15,7 +15,7 @@ export interface LapDraft {
   /** True once the racer has typed the time. */
   isTyped: boolean;
   source: Lap['source'];
-  doubt?: DoubtCode;
+  doubt?: DoubtCode | 'unreadable';
 }
 
 export type LapDraftError = 'invalid_time' | 'invalid_number' | 'duplicate_number';
@@ -31,6 +31,21 @@ export function createLapDrafts(laps: readonly (RunLap & Pick<Lap, 'source'>)[])
     source,
     doubt,
   }));
+}
+
+/** A row whose time could not be read starts excluded, with its text as it stood. */
+export function createRunDrafts({ laps, unreadLaps = [] }: Run, source: Lap['source']): LapDraft[] {
+  const unreadDrafts = unreadLaps.map(({ lapNumber, text }) => ({
+    numberText: String(lapNumber),
+    timeText: text,
+    isIncluded: false,
+    isTyped: false,
+    source,
+    doubt: 'unreadable' as const,
+  }));
+  return [...createLapDrafts(laps.map((lap) => ({ ...lap, source }))), ...unreadDrafts]
+    .sort((first, second) => Number(first.numberText) - Number(second.numberText))
+    .map((draft, id) => ({ ...draft, id }));
 }
 
 export function appendLapDraft(drafts: readonly LapDraft[]): LapDraft[] {

@@ -16,7 +16,7 @@ const SUMMARY_WORD = [
 const SUMMARY_LABEL = new RegExp(`^(?:${SUMMARY_WORD}){1,2}(?:${LAP_WORD}|s|time|zeit|\\d){0,4}$`);
 
 function stripTimeMarks(text: string): string {
-  return text.replace(TIME_PREFIX, '').replace(TIME_SUFFIX, '');
+  return /^[\d.,:]+$/.test(text) ? text : text.replace(TIME_PREFIX, '').replace(TIME_SUFFIX, '');
 }
 
 /** Returns milliseconds, or `null`. A bare number is taken as seconds. */
@@ -32,7 +32,7 @@ export function isTimeText(text: string): boolean {
 /** Parses a non-negative number with a decimal point or comma, and optional digit grouping. */
 export function parseNumber(text: string): number | null {
   if (text.length > MAX_VALUE_LENGTH) return null;
-  if (/^\d+(?:[.,]\d+)?(?:e-\d+)?$/i.test(text)) return Number(text.replace(',', '.'));
+  if (/^\d+(?:[.,]\d+)?(?:e[+-]\d{1,2})?$/i.test(text)) return Number(text.replace(',', '.'));
   const match = /^(\d{1,3}([ ,.'’])\d{3}(?:\2\d{3})*)(?:[.,](\d+))?$/.exec(text);
   return match ? Number(`${match[1]?.replace(/\D/g, '')}.${match[3] ?? 0}`) : null;
 }

@@ -1,3 +1,4 @@
+import { MAX_SEARCHED_COLUMNS } from './limits';
 import type { DoubtCode } from './reading';
 
 export interface Cell {
@@ -29,5 +30,8 @@ export function listColumnTexts(rows: Grid, columnIndex: number): string[] {
 /** Omits columns that under 1% of the rows reach, so that one very wide row cannot multiply the work. */
 export function listColumnIndexes(rows: Grid): number[] {
   const widths = Uint32Array.from(rows, (row) => row.length).sort();
-  return Array.from({ length: widths[Math.floor(widths.length * 0.99)] ?? 0 }, (_, index) => index);
+  return Array.from(
+    { length: Math.min(widths[Math.floor(widths.length * 0.99)] ?? 0, MAX_SEARCHED_COLUMNS) },
+    (_, index) => index,
+  );
 }

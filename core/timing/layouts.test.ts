@@ -18,6 +18,7 @@ describe('one competitor', () => {
     ['one time a line with decimal commas', ['48,320', '46,915', '46,702', '46,788']],
     ['one time a line under a name', ['Ana Diaz', '48.320', '46.915', '46.702', '46.788']],
     ['one time a line under "Laps"', ['Laps', '48.320', '46.915', '46.702', '46.788']],
+    ['full-width digits', ['４８．３２０', '46.915', '46.702', '46.788']],
     ['one line of times', ['48.320, 46.915, 46.702, 46.788']],
     ['a numbered list', ['1. 48.320', '2. 46.915', '3. 46.702', '4. 46.788']],
     ['labelled laps', ['Lap 1: 48.320 (P6)', 'Lap 2: 46.915 (P4)', 'Lap 3: 46.702 (P3)', 'Lap 4: 46.788 (P3)']],
@@ -393,6 +394,7 @@ describe('tables without laps', () => {
     ['a numbered menu', ['1 Burger 8.50', '2 Fries 3.75', '3 Chili 6.25']],
     ['a live board', ['Pos,Name,Last,Best', '1,Ana Diaz,46.161,45.631', '2,Bo Lund,47.109,46.044']],
     ['a board without a header', ['1 Ana Diaz 46.161 45.631', '2 Bo Lund 47.109 46.044', '3 Cy Park 46.751 46.224']],
+    ['a board with a footer', ['Name,Laps,Total Time', 'Ana,12,14:20.118', 'Bo,11,14:31.500', '```', 'Printed,14:02']],
     ['a board without names', ['Pos,Laps,Time', '1,12,14:20.118', '2,11,14:31.500', '3,10,14:25.007']],
     [
       'a practice board with the number of the best lap',

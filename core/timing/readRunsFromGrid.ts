@@ -47,10 +47,10 @@ function collectRuns(readings: readonly TableReading[]): Run[] {
   let standings: Standing[] = [];
   for (const reading of readings) {
     if (reading.standings.length > 0) standings = reading.standings;
-    for (const { label, laps } of reading.runs.map((run) => nameRun(run, standings))) {
+    for (const { label, laps, ...otherFields } of reading.runs.map((run) => nameRun(run, standings))) {
       const earlierRun = runsByLabel.get(label);
       const isContinued = earlierRun && (laps[0]?.lapNumber ?? 0) > (earlierRun.laps.at(-1)?.lapNumber ?? 0);
-      const run = isContinued ? earlierRun : { label, laps: [] };
+      const run = isContinued ? earlierRun : { label, laps: [], ...otherFields };
       for (const lap of laps) run.laps.push(lap);
       if (!isContinued) runs.push(run);
       runsByLabel.set(label, run);
@@ -62,10 +62,7 @@ function collectRuns(readings: readonly TableReading[]): Run[] {
 function validateRuns(runs: readonly Run[]): Run[] {
   if (runs.some((run) => run.laps.length > MAX_LAPS_PER_SESSION)) throw new TimingError('too_many_rows');
   return runs
-    .map(({ label, laps }) => ({
-      label,
-      laps: markImplausibleLaps(laps.filter((lap) => lap.timeMs <= MAX_LAP_TIME_MS)),
-    }))
+    .map((run) => ({ ...run, laps: markImplausibleLaps(run.laps.filter((lap) => lap.timeMs <= MAX_LAP_TIME_MS)) }))
     .filter((run) => run.laps.length > 0);
 }
 

@@ -56,6 +56,12 @@ describe('doubts', () => {
     expect(laps.map((lap) => lap.lapNumber)).toEqual([6, 7, 8, 9, 10]);
   });
 
+  test('a time that cannot be read is reported, and a pit mark is not', async () => {
+    const { runs } = await readText('Lap,Time\n1,48.3\n2,PIT\n3,1:75.2');
+
+    expect(runs[0]!.unreadLaps).toEqual([{ lapNumber: 3, text: '1:75.2' }]);
+  });
+
   test("a lap inherits its time cell's doubt", () => {
     const { runs } = readRunsFromGrid([
       [{ text: '1' }, { text: '48.320', doubt: 'repaired' }],

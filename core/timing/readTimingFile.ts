@@ -12,6 +12,7 @@ const REFUSED_SIGNATURES: [string, TimingFailureCode][] = [
   ['\xd0\xcf\x11\xe0', 'spreadsheet'],
 ];
 const BINARY_PROBE_LENGTH = 1024;
+const MAX_STRAY_NUL_COUNT = 2;
 
 /** Reads an exported or pasted timing file. Throws `TimingError` if it is too large or not text. */
 export async function readTimingFile(bytes: Uint8Array, onProgress?: ProgressListener): Promise<TimingReading> {
@@ -21,6 +22,7 @@ export async function readTimingFile(bytes: Uint8Array, onProgress?: ProgressLis
   if (refusal) throw new TimingError(refusal[1]);
 
   const text = legacyHookDecode(bytes);
-  if (text.slice(0, BINARY_PROBE_LENGTH).includes('\0')) throw new TimingError('binary_file');
+  if (text.slice(0, BINARY_PROBE_LENGTH).split('\0').length - 1 > MAX_STRAY_NUL_COUNT)
+    throw new TimingError('binary_file');
   return readRunsFromGrid(await parseGrid(text, onProgress));
 }

@@ -16,7 +16,12 @@ export const runLapSchema = z.object({ lapNumber: z.int(), timeMs: z.int(), doub
 export type RunLap = z.infer<typeof runLapSchema>;
 
 /** One competitor's laps, sorted by lap number. `label` holds the car number and name as the source gives them. */
-export const runSchema = z.object({ label: z.string(), laps: z.array(runLapSchema) });
+export const runSchema = z.object({
+  label: z.string(),
+  laps: z.array(runLapSchema),
+  /** Numbered rows whose time cell has digits but is not a time. The preview offers them for correction. */
+  unreadLaps: z.array(z.object({ lapNumber: z.int(), text: z.string() })).optional(),
+});
 export type Run = z.infer<typeof runSchema>;
 
 /** One row of a results board. */
@@ -42,3 +47,7 @@ export const timingReadingSchema = z.object({
   isPoorPhoto: z.boolean().optional(),
 });
 export type TimingReading = z.infer<typeof timingReadingSchema>;
+
+export function hasTimingData({ runs, standings }: TimingReading): boolean {
+  return runs.length + standings.length > 0;
+}

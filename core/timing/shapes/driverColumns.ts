@@ -7,7 +7,7 @@ import { calculateShare } from '../sequences';
 import { findLapColumn, isTimeColumn } from '../tables/columns';
 import { listLapBlocks, type LapBlock } from '../tables/lapBlocks';
 import { isRulerText } from '../tables/lapHeadings';
-import { numberLaps } from '../tables/numberLaps';
+import { buildRun } from '../tables/numberLaps';
 import type { Table } from '../tables/splitTables';
 import { parseTimeValues } from '../tables/timeValues';
 
@@ -54,8 +54,9 @@ function readColumnRun({ entries }: LapBlock, columnIndex: number, name: string)
     lapNumber,
     timeMs: times[index] ?? null,
     doubt: row[columnIndex]?.doubt,
+    text: getText(row, columnIndex),
   }));
-  return { label: isRulerText(name) ? name.replaceAll('_', '') : name, laps: numberLaps(rawLaps) };
+  return buildRun(isRulerText(name) ? name.replaceAll('_', '') : name, rawLaps);
 }
 
 function hasSimilarPace(runs: readonly Run[]): boolean {

@@ -4,7 +4,7 @@ import type { TimeColumn } from '../reading';
 import { calculateShare } from '../sequences';
 import { findLapColumn } from '../tables/columns';
 import { listLapBlocks, type LapBlock } from '../tables/lapBlocks';
-import { numberLaps } from '../tables/numberLaps';
+import { buildRun } from '../tables/numberLaps';
 import type { Table } from '../tables/splitTables';
 import { EVIDENCE, listTimeCandidates, type TimeCandidate } from '../tables/timeCandidates';
 
@@ -27,9 +27,9 @@ function buildTimeColumn(table: Table, blocks: LapBlock[], lapColumn: number, ca
     const rawLaps = entries.map(({ row, lapNumber }, index) => {
       const previousDoubt = isDerived ? entries[index - 1]?.row[columnIndex]?.doubt : undefined;
       const doubt = row[columnIndex]?.doubt ?? previousDoubt ?? row[lapColumn]?.doubt;
-      return { lapNumber, timeMs: times[blockIndex]?.[index] ?? null, doubt };
+      return { lapNumber, timeMs: times[blockIndex]?.[index] ?? null, doubt, text: getText(row, columnIndex) };
     });
-    return { label, laps: numberLaps(lapColumn < 0 ? rawLaps.filter((lap) => lap.timeMs) : rawLaps) };
+    return buildRun(label, lapColumn < 0 ? rawLaps.filter((lap) => lap.timeMs) : rawLaps);
   });
   return { heading: getText(table.header, columnIndex), runs };
 }

@@ -17,8 +17,8 @@ import type { Table } from '../tables/splitTables';
 import { parseTimeValues } from '../tables/timeValues';
 
 function hasDistinctValues(rows: Grid, columns: number[]): boolean {
-  const labels = rows.map((row) => joinLabel(columns.map((index) => getText(row, index))));
-  return new Set(labels.filter(Boolean)).size > rows.length * 0.8;
+  const labels = rows.map((row) => joinLabel(columns.map((index) => getText(row, index)))).filter(Boolean);
+  return labels.length > rows.length / 2 && new Set(labels).size > labels.length * 0.7;
 }
 
 /** Without headings for laps, a column of distinct words to the left of every time holds names. */

@@ -24,7 +24,8 @@ export function isTimeColumn(rows: Grid, columnIndex: number): boolean {
 }
 
 export function isDataRow(row: Row, { roles }: Table): boolean {
-  if (hasTimeCell(row) || !row.some((cell) => isWordText(cell.text))) return true;
+  if (hasTimeCell(row)) return true;
+  if (!row.some((cell) => isWordText(cell.text))) return row.some((cell) => /\d/.test(cell.text));
   return row.some((cell, index) => ['lapTime', 'time'].includes(roles[index] ?? '') && parseNumber(cell.text) !== null);
 }
 
@@ -85,8 +86,12 @@ function findUnheadedKeyColumns(table: Table, lapColumn: number): number[] {
 export function findCompetitorColumns(table: Table, lapColumn: number): CompetitorColumns {
   const isUsable = (index: number) => index !== lapColumn && table.rows.some((row) => getText(row, index));
   const isTeam = (index: number) => /^(?:team|[eé]quip)/i.test(getText(table.header, index));
+  // Beside a car number, a driver number only counts the drivers who share that car.
+  const isDriverNumber = (index: number) => /^driver/i.test(getText(table.header, index));
   const [carColumn] = [
-    ...findRoleColumns(table.roles, 'car'),
+    ...findRoleColumns(table.roles, 'car').sort(
+      (first, second) => Number(isDriverNumber(first)) - Number(isDriverNumber(second)),
+    ),
     ...findRoleColumns(table.roles, 'index').filter((index) => !isCounterColumn(table.rows, index)),
   ].filter(isUsable);
   const nameColumns = findRoleColumns(table.roles, 'name').filter(isUsable);

@@ -1,5 +1,5 @@
 import { sortLaps } from '../../laps/combineLaps';
-import type { DoubtCode, RunLap } from '../reading';
+import type { DoubtCode, Run, RunLap } from '../reading';
 import { calculateShare, isPresent, listSteps, sumValues } from '../sequences';
 
 /** One row of a run as it was read. Either value may be missing. */
@@ -10,6 +10,8 @@ export interface RawLap {
 }
 
 const SUMMARY_TOLERANCE_MS = 10;
+const MAX_UNREAD_LAPS = 50;
+const MAX_UNREAD_TEXT_LENGTH = 14;
 
 export function createLap(lapNumber: number, timeMs: number, doubt?: DoubtCode): RunLap {
   return doubt ? { lapNumber, timeMs, doubt } : { lapNumber, timeMs };
@@ -79,4 +81,15 @@ export function numberLaps(rawLaps: readonly RawLap[]): RunLap[] {
       lapNumber !== null && lapNumber > 0 && timeMs !== null && timeMs > 0 ? [createLap(lapNumber, timeMs, doubt)] : [],
   );
   return resolveRepeatedNumbers(isInLapOrder ? laps : sortLaps(laps));
+}
+
+export function buildRun(label: string, rawLaps: readonly (RawLap & { text: string })[]): Run {
+  const laps = numberLaps(rawLaps);
+  const readNumbers = new Set(laps.map((lap) => lap.lapNumber));
+  const unreadLaps = rawLaps.flatMap(({ lapNumber, timeMs, text }) =>
+    lapNumber && timeMs === null && /[1-9]/.test(text) && !readNumbers.has(lapNumber)
+      ? [{ lapNumber, text: text.slice(0, MAX_UNREAD_TEXT_LENGTH) }]
+      : [],
+  );
+  return unreadLaps.length > 0 ? { label, laps, unreadLaps: unreadLaps.slice(0, MAX_UNREAD_LAPS) } : { label, laps };
 }

@@ -1,6 +1,8 @@
 import { hasTimeCell, isTimeText, isWordText, parseLapNumber, parseNumber } from '../cells';
+import { TimingError } from '../failures';
 import { getText, listFilledTexts, type Grid, type Row } from '../grid';
 import { classifyHeading, findRoleColumns, type ColumnRole } from '../headings';
+import { MAX_SEARCHED_COLUMNS, MAX_TABLE_COUNT } from '../limits';
 import { findLapHeadings, isRulerText } from './lapHeadings';
 
 export interface Table {
@@ -17,7 +19,12 @@ const STANDALONE_ROLES: ColumnRole[] = ['lap', 'lapCount', 'lapTime', 'time'];
 const UNTIMED_ROLES: (ColumnRole | null)[] = ['name', 'car', 'position', 'lapCount'];
 
 function createTable(title: Row = [], header: Row = []): Table {
-  return { title, header, roles: header.map((cell) => classifyHeading(cell.text)), rows: [] };
+  return {
+    title,
+    header,
+    roles: header.slice(0, MAX_SEARCHED_COLUMNS).map((cell) => classifyHeading(cell.text)),
+    rows: [],
+  };
 }
 
 /** Returns the number of recognized headings in `row`, or 0 if it is not a header. */
@@ -71,6 +78,7 @@ export function splitTables(grid: Grid): Table[] {
     headerScore = score;
     hasValues = false;
     tables.push(table);
+    if (tables.length > MAX_TABLE_COUNT) throw new TimingError('too_many_rows');
   }
 
   for (const row of grid) {

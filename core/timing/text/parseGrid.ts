@@ -2,6 +2,8 @@ import Papa from 'papaparse';
 import { TimingError } from '../failures';
 import type { Grid, Row } from '../grid';
 import { MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits';
+import { hasTimingData } from '../reading';
+import { readRunsFromGrid } from '../readRunsFromGrid';
 import { readMarkerLaps } from '../shapes/markers';
 import { findSampleLayout } from '../shapes/sampleLayout';
 import { createLineSplitter } from './alignedText';
@@ -9,7 +11,7 @@ import { detectDelimiter } from './detectDelimiter';
 
 const CHUNK_LENGTH = 64 * 1024;
 const YIELD_INTERVAL_MS = 25;
-/** After this many rows the parser checks whether the text is a logger export, whose samples it need not keep. */
+/** After this many rows the parser checks for a logger export, whose samples it can thin out or skip. */
 const PROBE_ROW_COUNT = 1_000;
 
 export type ProgressListener = (fraction: number) => void;
@@ -47,7 +49,12 @@ function removeInnerSamples(records: string[][], lapColumn: number): string[][] 
 }
 
 function convertRecordToRow(record: string[]): Row {
-  return record.slice(0, MAX_COLUMN_COUNT).map((text) => ({ text: text.replace(/[\s\u200b-\u200f]+/g, ' ').trim() }));
+  return record.slice(0, MAX_COLUMN_COUNT).map((text) => ({
+    text: text
+      .normalize('NFKC')
+      .replace(/[\s\0\u200b-\u200f]+/g, ' ')
+      .trim(),
+  }));
 }
 
 /** Parses delimited or space-aligned text in chunks, and yields to the event loop between them. */
@@ -72,6 +79,7 @@ export async function parseGrid(text: string, onProgress?: ProgressListener): Pr
     if (!isProbed && rows.length >= PROBE_ROW_COUNT) {
       if (readMarkerLaps(rows)) break;
       sampleLapColumn = findSampleLayout(rows)?.lapColumn;
+      if (sampleLapColumn === undefined && !hasTimingData(readRunsFromGrid(rows))) break;
       isProbed = true;
     }
     if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {

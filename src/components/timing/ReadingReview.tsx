@@ -1,4 +1,4 @@
-import { countMissingLaps, createLapDrafts } from '@crossweight/core/laps/lapDrafts';
+import { countMissingLaps, createRunDrafts } from '@crossweight/core/laps/lapDrafts';
 import { findCompetitorIndex } from '@crossweight/core/timing/competitors';
 import type { TimingReading } from '@crossweight/core/timing/reading';
 import { useTranslation } from 'react-i18next';
@@ -112,7 +112,7 @@ export function ReadingReview({ review, reading }: { review: UploadReview; readi
     );
 
   const source = kind === 'photo' ? 'scan' : 'csv';
-  const rows = draft.editedRows[selectionKey] ?? createLapDrafts(run?.laps.map((lap) => ({ ...lap, source })) ?? []);
+  const rows = draft.editedRows[selectionKey] ?? (run ? createRunDrafts(run, source) : []);
   const missingCount = countMissingLaps(rows);
   return (
     <LapDraftList

@@ -1,8 +1,8 @@
-import { MAX_NAME_LENGTH } from '@crossweight/core/records/fields';
 import type { TimingUpload, TimingUploadKind } from '@crossweight/core/records/timingUpload';
+import { truncateName } from '@crossweight/core/records/truncateName';
 import { NO_LAPS_MESSAGE, type TimingFailureCode } from '@crossweight/core/timing/failures';
 import { buildFileKey } from '@crossweight/core/timing/fileFormats';
-import type { TimingReading } from '@crossweight/core/timing/reading';
+import { hasTimingData, type TimingReading } from '@crossweight/core/timing/reading';
 import type { Reader, SqlValue, Transaction } from '../database';
 import { convertRowToRecord, getRecord, type RecordRow } from '../records';
 import type { UploadFileStore } from './uploadFiles';
@@ -57,10 +57,8 @@ export function listPendingUploads(reader: Reader, kind: TimingUploadKind): Prom
   return queryUploads(reader, 'upload.id IN (SELECT id FROM upload_jobs WHERE is_pending) AND upload.kind = ?', [kind]);
 }
 
-function getReadingStatus({ runs, standings }: TimingReading): Pick<TimingUpload, 'status' | 'error'> {
-  return runs.length + standings.length > 0
-    ? { status: 'review', error: null }
-    : { status: 'failed', error: NO_LAPS_MESSAGE };
+function getReadingStatus(reading: TimingReading): Pick<TimingUpload, 'status' | 'error'> {
+  return hasTimingData(reading) ? { status: 'review', error: null } : { status: 'failed', error: NO_LAPS_MESSAGE };
 }
 
 /** Stores the file, its record and its job together. Returns the upload's id. */
@@ -77,7 +75,7 @@ export async function createUpload(
     sessionId,
     kind,
     fileKey,
-    fileName: fileName?.slice(0, MAX_NAME_LENGTH),
+    fileName: fileName && truncateName(fileName),
     createdAt: new Date().toISOString(),
     ...(reading ? getReadingStatus(reading) : { status: 'uploading' }),
   });

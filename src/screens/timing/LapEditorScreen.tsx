@@ -3,9 +3,9 @@ import type { Lap } from '@crossweight/core/records/lapSet';
 import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { DraftNotice } from '../../components/common/DraftNotice';
+import { FixedContent } from '../../components/common/FixedContent';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -20,7 +20,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { askConfirmation } from '../../stores/dialogStore';
-import { space } from '../../theme/tokens';
 
 const ENTRY_MODES = ['everyLap', 'bestLap'] as const;
 
@@ -70,14 +69,14 @@ function LapEditor({ session, laps, draft: storedDraft }: LapEditorData) {
   return (
     <>
       {!hasLaps && (
-        <View style={styles.tabs}>
+        <FixedContent>
           <SegmentedTabs
             label={t('editor.modeLabel')}
             options={ENTRY_MODES.map((value) => ({ value, label: t(`editor.modes.${value}`) }))}
             value={mode}
             onChange={setMode}
           />
-        </View>
+        </FixedContent>
       )}
       {mode === 'bestLap' ? (
         <SessionResultForm
@@ -110,7 +109,3 @@ function LapEditor({ session, laps, draft: storedDraft }: LapEditorData) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: space.xl, paddingBottom: space.sm },
-});
