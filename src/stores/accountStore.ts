@@ -7,6 +7,7 @@ import { eraseDevice } from '../device/eraseDevice';
 import { getLocaleUnitPreferences } from '../device/localeUnits';
 import { deleteSignIn, loadSignIn, saveSignIn } from '../device/storedSignIn';
 import type { TokenSource } from '../services/httpClient';
+import { closeDialog } from './dialogStore';
 import { trackUnitPreferences } from './unitPreferencesStore';
 
 type AccountState =
@@ -51,12 +52,13 @@ export async function updateAccountUser(user: AccountUser): Promise<void> {
 
 /** Leaves all local data, and its queue, in place. */
 export async function clearSignIn(): Promise<void> {
+  closeDialog();
   useAccountStore.setState(SIGNED_OUT);
   await deleteSignIn();
 }
 
 /** Handles a 401. A late response to a token that was since replaced is ignored. */
-export async function handleRejectedToken(token: string): Promise<void> {
+async function handleRejectedToken(token: string): Promise<void> {
   if (token === useAccountStore.getState().token) await clearSignIn();
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { findLocalNotebook, hasDeviceOnlyData } from '../../db/account/localNotebook';
 import { eraseDevice } from '../../device/eraseDevice';
+import { systemReminders } from '../../device/reminders/systemReminders';
 import { describeAccountFailure, describeDeviceOnlyData } from '../../i18n/accountMessages';
 import { clearSignIn } from '../../stores/accountStore';
 import { askConfirmation } from '../../stores/dialogStore';
@@ -33,7 +34,7 @@ export function useAccountActions() {
     // Not awaited, because signing out must work offline. The token is discarded either way.
     accounts.signOut().catch(() => undefined);
     await clearSignIn();
-    if (!keepsNotebook) await eraseDevice(database);
+    await (keepsNotebook ? systemReminders.cancelAll() : eraseDevice(database));
   }
 
   async function deleteAccount(): Promise<void> {
