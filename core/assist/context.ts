@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { adjustmentSchema } from '../records/adjustment';
-import { followUpSchema, suggestionSchema } from '../records/assistRequest';
-import { CORNER_PHASES, feedbackSchema } from '../records/feedback';
-import { instantSchema, noteSchema, recordIdSchema, setupValuesSchema, shortTextSchema } from '../records/fields';
+import type { FollowUp, Suggestion } from '../records/assistRequest';
+import { feedbackSchema } from '../records/feedback';
+import { noteSchema, recordIdSchema, setupValuesSchema, shortTextSchema } from '../records/fields';
 import { sessionSchema } from '../records/session';
 import { userSchema } from '../records/user';
+import { hasFeedbackContent } from '../weekends/feedback';
 
 export const DAILY_REQUEST_LIMIT = 20;
 export const RECENT_ADJUSTMENT_COUNT = 3;
@@ -28,18 +29,19 @@ export const assistContextSchema = z.object({
 export type AssistContext = z.output<typeof assistContextSchema>;
 export type AssistContextInput = z.input<typeof assistContextSchema>;
 
-const adviceSchema = z.object({ suggestions: z.array(suggestionSchema), followUp: followUpSchema.optional() });
-export type Advice = z.infer<typeof adviceSchema>;
+export interface Advice {
+  suggestions: Suggestion[];
+  followUp?: FollowUp;
+}
 
-export const assistQuotaSchema = z.object({ requestsLeft: z.int().min(0), resetsAt: instantSchema });
-export type AssistQuota = z.infer<typeof assistQuotaSchema>;
+export interface AssistQuota {
+  requestsLeft: number;
+  /** An ISO 8601 instant. */
+  resetsAt: string;
+}
 
-export const assistAnswerSchema = adviceSchema.extend(assistQuotaSchema.shape);
-export type AssistAnswer = z.infer<typeof assistAnswerSchema>;
+export type AssistAnswer = Advice & AssistQuota;
 
 export function hasFeedbackOrQuestion({ feedback, question }: AssistContext): boolean {
-  const hasPhaseFeedback = CORNER_PHASES.some(
-    (phase) => feedback[phase].length > 0 || feedback[`${phase}Rating`] !== null,
-  );
-  return hasPhaseFeedback || `${feedback.text}${question}`.trim() !== '';
+  return hasFeedbackContent(feedback) || question.trim() !== '';
 }

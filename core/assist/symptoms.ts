@@ -1,6 +1,7 @@
 import type { CornerPhase } from '../records/feedback';
 
-export type SymptomKind = 'handling' | 'tire' | 'engine' | 'condition';
+export const SYMPTOM_KINDS = ['handling', 'tire', 'engine', 'condition'] as const;
+export type SymptomKind = (typeof SYMPTOM_KINDS)[number];
 
 export interface SymptomDefinition {
   kind: SymptomKind;

@@ -14,19 +14,30 @@ import {
 } from './symptoms';
 
 export interface GuideTopic {
+  id: string;
   label: string;
   kind: SymptomKind;
   complaint: Complaint;
 }
 
+const GUIDE_TOPICS: GuideTopic[] = SYMPTOM_IDS.flatMap((symptom): Complaint[] =>
+  isBalanceSymptom(symptom) ? CORNER_PHASES.map((phase) => ({ symptom, phase })) : [{ symptom }],
+).map((complaint) => ({
+  id: Object.values(complaint).join('-'),
+  label: describeComplaint(complaint),
+  kind: SYMPTOMS[complaint.symptom].kind,
+  complaint,
+}));
+
+export function findGuideTopic(topicId: string): GuideTopic | undefined {
+  return GUIDE_TOPICS.find(({ id }) => id === topicId);
+}
+
 /** The symptoms and conditions for which this sheet has a change to offer. */
 export function listGuideTopics(sheet: Sheet): GuideTopic[] {
-  return SYMPTOM_IDS.filter((symptom) => !sheet.family.aliases[symptom])
-    .flatMap((symptom): Complaint[] =>
-      isBalanceSymptom(symptom) ? CORNER_PHASES.map((phase) => ({ symptom, phase })) : [{ symptom }],
-    )
-    .filter((complaint) => listCandidates(sheet, [complaint]).length > 0)
-    .map((complaint) => ({ label: describeComplaint(complaint), kind: SYMPTOMS[complaint.symptom].kind, complaint }));
+  return GUIDE_TOPICS.filter(
+    ({ complaint }) => !sheet.family.aliases[complaint.symptom] && listCandidates(sheet, [complaint]).length > 0,
+  );
 }
 
 /** Every change that helps the topic, best first. */

@@ -37,6 +37,8 @@ export const suggestionSchema = z.object({
   minutes: countSchema.optional(),
   source: sentenceSchema.optional(),
   evidence: evidenceSchema.optional(),
+  /** Says what a change does, without recommending it. */
+  isExplanation: z.boolean().optional(),
 });
 export type Suggestion = z.infer<typeof suggestionSchema>;
 

@@ -1,7 +1,18 @@
+import type { AssistAnswer, AssistContext, AssistQuota } from '@crossweight/core/assist/context';
 import type { HttpClient } from './httpClient';
 
-export type Assistant = object;
+const ADVICE_TIMEOUT_MS = 30_000;
 
-export function createAssistantClient(_httpClient: HttpClient): Assistant {
-  return {};
+export interface Assistant {
+  /** Rejects with `NetworkError` when offline or timed out, and with `ApiError` when refused. */
+  requestAdvice(context: AssistContext): Promise<AssistAnswer>;
+  getQuota(): Promise<AssistQuota>;
+}
+
+export function createAssistantClient({ sendRequest }: HttpClient): Assistant {
+  return {
+    requestAdvice: (context) =>
+      sendRequest({ method: 'POST', path: '/assist', body: context, timeoutMs: ADVICE_TIMEOUT_MS }),
+    getQuota: () => sendRequest({ method: 'GET', path: '/assist/quota' }),
+  };
 }

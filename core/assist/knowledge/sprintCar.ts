@@ -1,4 +1,4 @@
-import { stepFront, stepRear } from './fieldSteps';
+import { stepBothAxles, stepFront, stepRear } from './fieldSteps';
 import { COMPRESSION_DAMPING, FRONT_TOE, REBOUND_DAMPING, RIDE_HEIGHT } from './shared/chassis';
 import { ENGINE_LEVERS } from './shared/engine';
 import { defineStagger, DIRT_SURFACE_ALIASES, LR_REBOUND, OVAL_ALIASES, RR_PRESSURE } from './shared/oval';
@@ -175,7 +175,11 @@ export const SPRINT_CAR: Family = {
     ...LEVERS,
     addCures(RR_PRESSURE, { bicycling: 8 }, {}),
     addCures(LR_REBOUND, { bicycling: 5 }, {}),
-    addCures(RIDE_HEIGHT, { noSideBite: 6, lowGrip: 4 }, { wheelie: 6, highGrip: 4 }),
+    addCures(
+      { ...RIDE_HEIGHT, steps: [stepBothAxles('ride_height', 4), stepBothAxles('block_height', 2)] },
+      { noSideBite: 6, lowGrip: 4 },
+      { wheelie: 6, highGrip: 4 },
+    ),
     addCures(FRONT_TOE, { tight: [0, 0, 0] }, {}),
     COMPRESSION_DAMPING,
     REBOUND_DAMPING,

@@ -213,13 +213,13 @@ const LEVERS: Lever[] = [
       change: 'Add Ackermann',
       reason: 'The inside front steers farther and jacks the chassis sooner.',
       sideEffect: 'More scrub. Reset the toe.',
-      helps: { lazy: 6, noLift: 4 },
+      helps: { tight: [4, 0, 0], lazy: 6, noLift: 4 },
     },
     less: {
       change: 'Take out Ackermann',
       reason: 'The front wheels steer more alike, so the response is gentler.',
       sideEffect: 'Slower in hairpins. Reset the toe.',
-      helps: { edgy: 5 },
+      helps: { loose: [4, 0, 0], edgy: 5 },
     },
   },
 ];

@@ -71,6 +71,8 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\b(loose|tight|free|good|fine|great|ok|and) out(?= [.,]| and| but| ?$)/g, '$1 exit'],
   [/\b(?:to bike|biking|bikes? up|biked)\b/g, 'bicycle'],
   [/\ba (?:lot|ton)\b(?! of)/g, 'too much'],
+  [/\bbottom(?:ing|s|ed)\b(?! out)/g, 'bottom out'],
+  [/\bdrying\b(?! out| up| off)/g, 'dry out'],
   // "Help me tighten it up" reports a loose car; "it tightens up" reports a tight one.
   [new RegExp(`${NOT_A_TENDENCY}\\b(?:tighten|(?<=to |i |we )snug)${GOAL_OBJECT}`, 'g'), 'loose'],
   [new RegExp(`${NOT_A_TENDENCY}\\b(?:loosen|(?<=to |i |we |me |will |would )free)${GOAL_OBJECT}`, 'g'), 'tight'],

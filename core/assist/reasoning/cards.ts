@@ -10,7 +10,7 @@ import { getEditedValues } from '../editedValues';
 import type { Lever, Move } from '../knowledge/types';
 import { isBalanceSymptom, PHASE_PHRASES, SYMPTOMS, type Complaint } from '../symptoms';
 import type { Candidate } from './candidates';
-import type { PlannedEdit } from './edits';
+import { selectFieldMoves, type PlannedEdit } from './edits';
 import type { Sheet } from './sheet';
 
 const GENERAL_KNOWLEDGE = 'General knowledge';
@@ -55,6 +55,12 @@ function describeBenefits(helped: Complaint[]): string[] {
   });
 }
 
+/** A lever of several wheels that is narrowed to one names that wheel. */
+function buildTitle(sheet: Sheet, lever: Lever, move: Move, [first, second]: PlannedEdit[]): string {
+  if (!first || second || move.change.includes(first.field.shortLabel)) return move.change;
+  return selectFieldMoves(sheet, lever, 'more').length > 1 ? `${move.change} (${first.field.shortLabel})` : move.change;
+}
+
 export function buildCard(
   sheet: Sheet,
   lever: Lever,
@@ -64,13 +70,14 @@ export function buildCard(
 ): Suggestion {
   const edits = plannedEdits.map(({ edit }) => edit);
   const amounts = plannedEdits.map((plannedEdit) => describeEdit(sheet, plannedEdit, edits.length === 1));
+  const title = buildTitle(sheet, lever, move, plannedEdits);
   const observations = helped.flatMap(({ observation }) => observation ?? []);
   return {
-    change: `${move.change}: ${amounts.join(', ') || 'no range is left on this sheet'}`,
+    change: `${title}: ${amounts.join(', ') || 'no range is left on this sheet'}`,
     reason: [...new Set(observations), move.reason].join(' '),
     effect: [...describeBenefits(helped), move.sideEffect].join(' '),
     edits,
-    title: move.change,
+    title,
     step: plannedEdits[0] && describeStep(sheet, plannedEdits[0]),
     result: describeResult(sheet, lever, edits),
     minutes: lever.minutes,

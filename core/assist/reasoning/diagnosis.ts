@@ -18,7 +18,7 @@ export interface Diagnosis {
 
 /** True if `specific` repeats `general`, possibly with more detail. */
 function isCoveredBy(specific: Complaint, general: Complaint): boolean {
-  const details = ['phase', 'position', 'speed'] as const;
+  const details = SYMPTOMS[general.symptom].isLocal ? (['position'] as const) : (['phase', 'speed'] as const);
   return (
     specific.symptom === general.symptom &&
     details.every((detail) => general[detail] === undefined || general[detail] === specific[detail])

@@ -48,7 +48,8 @@ export function explainLevers(sheet: Sheet, mentions: LeverMention[]): Suggestio
     .flatMap(({ lever, direction: askedDirection }) =>
       (askedDirection ? [askedDirection] : MOVE_DIRECTIONS).map((direction) => {
         const plannedEdits = planEdits(sheet, selectFieldMoves(sheet, lever, direction));
-        return buildCard(sheet, lever, lever[direction], plannedEdits, listMainEffects(lever[direction]));
+        const move = lever[direction];
+        return { ...buildCard(sheet, lever, move, plannedEdits, listMainEffects(move)), isExplanation: true };
       }),
     );
 }

@@ -42,13 +42,13 @@ export const CAMBER: Lever = {
   steps: [{ ...stepBothAxles('camber', -2), camber_gauge_front: -1 }],
   minutes: 10,
   more: {
-    change: 'Lean the top of the tire in (camber more negative)',
+    change: 'Make the camber more negative',
     reason: 'It moves load from the outer edge toward the inner edge.',
     sideEffect: 'Too much costs braking grip.',
     helps: { outerEdgeHot: 10 },
   },
   less: {
-    change: 'Lean the top of the tire out (camber more positive)',
+    change: 'Move the camber toward positive',
     reason: 'It moves load from the inner edge toward the outer edge.',
     sideEffect: 'Too much costs mid-corner grip.',
     helps: { innerEdgeHot: 10 },
