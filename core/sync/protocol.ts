@@ -12,15 +12,28 @@ export interface Rejection {
   message: string;
 }
 
+export interface FeedPosition {
+  cursor: number;
+  epoch: string;
+  /** Milliseconds since 1970. Devices correct their clocks by it. */
+  serverTime: number;
+  /** Increases whenever the list of replaced versions changes. */
+  replacedRevision: number;
+}
+
 export interface PushRequest {
   deviceId: string;
   epoch?: string;
+  /** The device's cursor. */
+  since?: number;
   changes: Change[];
 }
 
 export interface PushResult {
   rejected: Rejection[];
   epoch: string;
+  /** Present if a pull from `since` would return only this push's own changes. The device can then skip that pull. */
+  position?: FeedPosition;
 }
 
 export interface PullRequest {
@@ -28,17 +41,11 @@ export interface PullRequest {
   epoch?: string;
 }
 
-export interface PullResult {
+export interface PullResult extends FeedPosition {
   changes: Change[];
-  cursor: number;
   hasMore: boolean;
   /** The number of changes after `cursor`. */
   remainingCount: number;
-  epoch: string;
-  /** Milliseconds since 1970. Devices correct their clocks by it. */
-  serverTime: number;
-  /** Increases whenever the list of replaced versions changes. */
-  replacedRevision: number;
 }
 
 /** `edited`: a concurrent edit won. `deleted`: the record or an ancestor was deleted. */

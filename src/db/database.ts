@@ -64,6 +64,8 @@ export async function openDatabase(
   connection: SqliteConnection,
   dependencies: DatabaseDependencies,
 ): Promise<Database> {
+  // One disk flush per commit instead of several. The browser's SQLite has no WAL and ignores this.
+  await connection.execAsync('PRAGMA journal_mode = WAL');
   // Erased records must not stay readable in the file's free pages.
   await connection.execAsync('PRAGMA secure_delete = ON');
   // A search of fifty seasons reads 3 MB of index, more than the default cache of 2 MB.

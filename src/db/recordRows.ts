@@ -6,6 +6,10 @@ import { deriveColumns } from './derivedColumns';
 
 // Rows travel as one JSON parameter per table: a statement per row is about 25 times slower through expo-sqlite.
 
+/** Like `json_each(?)`, but each element is parsed once, however often `value` is read. */
+export const JSON_ELEMENTS =
+  '(WITH element AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?)) SELECT value FROM element)';
+
 export function serializeIds(keys: readonly { id: string }[]): string {
   return JSON.stringify(keys.map((key) => key.id));
 }
@@ -28,7 +32,7 @@ export async function writeRecordRows(transaction: Transaction, records: readonl
     await transaction.execute(
       table.name,
       `INSERT OR REPLACE INTO ${table.name} (${columnNames.map((name) => `"${name}"`).join(', ')})
-       SELECT ${columnNames.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)`,
+       SELECT ${columnNames.map((name) => `value ->> '${name}'`).join(', ')} FROM ${JSON_ELEMENTS}`,
       [replaceUnstorableCharacters(JSON.stringify(rows))],
     );
   }

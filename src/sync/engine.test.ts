@@ -55,6 +55,15 @@ test('a second device receives every record', async () => {
   expect(await loadNotebook(tablet.database)).toEqual(await loadNotebook(phone.database));
 });
 
+test('a device that is up to date does not pull its own push', async () => {
+  const pullSpy = jest.fn(phone.sharedDatabase.pullChanges);
+  await writeNotes(phone, 'first');
+
+  await phone.sync({ pullChanges: pullSpy });
+
+  expect(pullSpy).not.toHaveBeenCalled();
+});
+
 test('edits in turn are no conflict', async () => {
   await writeNotes(tablet, 'first');
   await syncInOrder(tablet, phone);

@@ -1,4 +1,4 @@
-import { EPOCH_CHANGED_CODE, type PullResult } from '@crossweight/core/sync/protocol';
+import { EPOCH_CHANGED_CODE, type FeedPosition } from '@crossweight/core/sync/protocol';
 import { queueAllRecords } from '../db/sync/epochReset';
 import { deleteReplacedVersions, listDismissedVersionIds, storeReplacedVersions } from '../db/sync/replacedVersions';
 import { getSyncState } from '../db/syncState';
@@ -14,17 +14,16 @@ async function pushDismissals(run: SyncRun): Promise<void> {
   await commitResponse(run, {}, (transaction) => deleteReplacedVersions(transaction, versionIds));
 }
 
-async function pullReplacedVersions(run: SyncRun, { epoch, replacedRevision }: PullResult): Promise<void> {
+async function pullReplacedVersions(run: SyncRun, { epoch, replacedRevision }: FeedPosition): Promise<void> {
   if (replacedRevision === run.state.replacedRevision) return;
   const { versions } = await run.sharedDatabase.listReplacedVersions();
   await commitResponse(run, { replacedRevision }, (transaction) => storeReplacedVersions(transaction, epoch, versions));
 }
 
 async function exchangeChanges(run: SyncRun): Promise<void> {
-  await pushQueue(run);
   await pushDismissals(run);
-  const lastPage = await pullAllPages(run);
-  await pullReplacedVersions(run, lastPage);
+  const position = (await pushQueue(run)) ?? (await pullAllPages(run));
+  await pullReplacedVersions(run, position);
 }
 
 /** Pushes the queue, then pulls until nothing is left. Calls must not overlap; the scheduler ensures that. */

@@ -1,28 +1,30 @@
 import type { PullResult } from '@crossweight/core/sync/protocol';
 import { applyPulledChanges } from '../db/sync/pulledChanges';
-import { commitResponse, type SyncRun } from './syncRun';
+import type { SyncState } from '../db/syncState';
+import { buildPositionPatch, commitResponse, type SyncRun } from './syncRun';
 
-async function pullPage(run: SyncRun): Promise<PullResult> {
-  const page = await run.sharedDatabase.pullChanges({ since: run.state.cursor, epoch: run.state.epoch ?? undefined });
-  const deviceTime = run.getCurrentTime();
-  const statePatch = {
-    cursor: page.cursor,
-    epoch: page.epoch,
-    clockOffsetMs: page.serverTime - deviceTime,
-    lastSyncedAt: page.hasMore ? run.state.lastSyncedAt : deviceTime,
-  };
-  await commitResponse(run, statePatch, (transaction) => applyPulledChanges(transaction, page.changes));
-  return page;
+interface FetchedPage extends PullResult {
+  statePatch: Partial<SyncState>;
 }
 
-/** Returns the last page. */
+async function fetchPage(run: SyncRun, { cursor, epoch }: Pick<SyncState, 'cursor' | 'epoch'>): Promise<FetchedPage> {
+  const page = await run.sharedDatabase.pullChanges({ since: cursor, epoch: epoch ?? undefined });
+  return { ...page, statePatch: buildPositionPatch(run, page, !page.hasMore) };
+}
+
+function storePage(run: SyncRun, { statePatch, changes }: FetchedPage): Promise<void> {
+  return commitResponse(run, statePatch, (transaction) => applyPulledChanges(transaction, changes));
+}
+
+/** Fetches each page while the one before it is stored. Returns the last page. */
 export async function pullAllPages(run: SyncRun): Promise<PullResult> {
   let completedCount = 0;
-  let page = await pullPage(run);
+  let page = await fetchPage(run, run.state);
   while (page.hasMore) {
     completedCount += page.changes.length;
     run.onProgress?.({ direction: 'pull', completedCount, totalCount: completedCount + page.remainingCount });
-    page = await pullPage(run);
+    [page] = await Promise.all([fetchPage(run, page), storePage(run, page)]);
   }
+  await storePage(run, page);
   return page;
 }

@@ -1,3 +1,4 @@
+import type { FeedPosition } from '@crossweight/core/sync/protocol';
 import type { Database, Transaction } from '../db/database';
 import { getSyncState, updateSyncState, type SyncState } from '../db/syncState';
 import type { SharedDatabase } from '../services/sharedDatabase';
@@ -26,6 +27,20 @@ export interface SyncRun extends SyncDependencies {
 
 export class SyncAbortedError extends Error {
   override name = 'SyncAbortedError';
+}
+
+export function buildPositionPatch(
+  run: SyncRun,
+  { cursor, epoch, serverTime }: FeedPosition,
+  isComplete: boolean,
+): Partial<SyncState> {
+  const deviceTime = run.getCurrentTime();
+  return {
+    cursor,
+    epoch,
+    clockOffsetMs: serverTime - deviceTime,
+    lastSyncedAt: isComplete ? deviceTime : run.state.lastSyncedAt,
+  };
 }
 
 /** Commits the rows of a response and the sync state together, so that a crash cannot separate them. */

@@ -11,6 +11,7 @@ const epochSchema = z.string().max(100).nullish();
 const pushBodySchema = z.object({
   deviceId: z.string().regex(/^[\x20-\x7e]{1,100}$/, 'Expected 1 to 100 printable ASCII characters'),
   epoch: epochSchema,
+  since: z.int().optional(),
   // Each change is validated separately, so that an invalid one is rejected alone.
   changes: z.array(z.unknown()).max(MAX_CHANGES_PER_PUSH),
 });

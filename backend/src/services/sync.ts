@@ -8,7 +8,7 @@ export type SyncService = ReturnType<typeof createSyncService>;
 
 export function createSyncService({ pool, clock }: { pool: Pool; clock: Clock }) {
   return {
-    pushChanges: (userId: string, input: PushInput) => pushChanges(pool, userId, input),
+    pushChanges: (userId: string, input: PushInput) => pushChanges(pool, clock, userId, input),
     pullChangesAsJson: (userId: string, input: PullInput) => pullChangesAsJson(pool, clock, userId, input),
     listReplacedVersions: (userId: string) => listReplacedVersions(pool, userId),
     dismissReplacedVersions: (userId: string, versionIds: string[]) =>

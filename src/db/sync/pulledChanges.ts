@@ -2,7 +2,7 @@ import { RECORD_SCHEMAS } from '@crossweight/core/records/recordTypes';
 import { isSaveChange, type Change, type KeyedRecord } from '@crossweight/core/sync/change';
 import { RECORD_TABLES } from '@crossweight/core/sync/recordTables';
 import type { Transaction } from '../database';
-import { deleteRecordRows, writeRecordRows } from '../recordRows';
+import { deleteRecordRows, JSON_ELEMENTS, writeRecordRows } from '../recordRows';
 import { excludeQueuedChanges } from './queue';
 
 /** A record from an older version lacks newer fields. One that fails this version's schema is stored as it is. */
@@ -24,7 +24,7 @@ export async function applyPulledChanges(transaction: Transaction, pulledChanges
   await transaction.execute(
     'record_versions',
     `INSERT OR REPLACE INTO record_versions (type, id, edited_at, base_edited_at, deleted)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 2, value ->> 3 FROM json_each(?)`,
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 2, value ->> 3 FROM ${JSON_ELEMENTS}`,
     [JSON.stringify(changes.map((change) => [change.type, change.id, change.editedAt, !isSaveChange(change)]))],
   );
 }

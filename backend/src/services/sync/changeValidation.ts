@@ -32,12 +32,13 @@ const changeSchema = z
   })
   .refine(({ deleted, data }) => deleted === (data === null), 'Expected either data or deleted: true');
 
-/** Sorts object keys, because a version that was pulled and is sent again has `jsonb`'s key order. */
-function serializeCanonically(value: unknown): string {
-  if (Array.isArray(value)) return `[${value.map(serializeCanonically).join()}]`;
-  if (!isJsonObject(value)) return JSON.stringify(value);
-  const keys = Object.keys(value).sort();
-  return `{${keys.map((key) => `${JSON.stringify(key)}:${serializeCanonically(value[key])}`).join()}}`;
+/** A version that was pulled and is sent again has `jsonb`'s key order, and must keep its fingerprint. */
+function sortKeysDeeply(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(sortKeysDeeply);
+  if (!isJsonObject(value)) return value;
+  const sorted: RecordFields = {};
+  for (const key of Object.keys(value).sort()) sorted[key] = sortKeysDeeply(value[key]);
+  return sorted;
 }
 
 function createRejection(input: unknown, code: RejectionCode, message: string): Rejection {
@@ -63,7 +64,7 @@ export function validateChange(userId: string, input: unknown): ValidChange | Re
     throw error;
   }
 
-  const json = serializeCanonically(data);
+  const json = JSON.stringify(sortKeysDeeply(data));
   const byteCount = Buffer.byteLength(json);
   if (byteCount > MAX_RECORD_BYTES)
     return createRejection(input, 'too_large', `data exceeds ${MAX_RECORD_BYTES} bytes`);

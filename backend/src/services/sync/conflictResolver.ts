@@ -41,17 +41,19 @@ export class ConflictResolver {
   readonly rejections: Rejection[] = [];
   readonly losingVersions: LosingVersion[] = [];
   readonly savedRecords = new Map<string, KeyedRecord>();
-  readonly deletedKeys: RecordKey[] = [];
+  readonly acceptedDeletes: ValidChange[] = [];
   /** The versions that get a new server timestamp. */
   readonly feedVersions = new Map<string, RecordVersion>();
-  private readonly storedVersions: Map<string, RecordVersion>;
+  /** Whether the push writes anything besides the sender's own changes. */
+  hasCorrections = false;
+  private readonly storedVersions = new Map<string, RecordVersion>();
 
   /** `storedVersions` covers the changed records and their parents, with `data` wherever `isConcurrent` holds. */
   constructor(
     private readonly deviceId: string,
     storedVersions: readonly RecordVersion[],
   ) {
-    this.storedVersions = new Map(storedVersions.map((version) => [formatRecordKey(version), version]));
+    this.addStoredVersions(storedVersions);
   }
 
   /** Changes must arrive sorted by `getApplyOrder`. */
@@ -63,7 +65,7 @@ export class ConflictResolver {
 
     if (stored?.fingerprints.includes(change.fingerprint)) {
       // The sender may have skipped the winner in a pull while this repeated change was still queued.
-      if (stored.deviceId !== this.deviceId) this.publishVersion(stored);
+      if (stored.deviceId !== this.deviceId) this.publishCorrection(stored);
     } else if (parentKeys.some((key) => this.findVersion(key)?.deleted)) {
       this.overruleChange(change, stored ?? createServerTombstone(change, []), 'deleted');
     } else if (stored && !isWinner(change, stored)) {
@@ -80,13 +82,21 @@ export class ConflictResolver {
     }
   }
 
-  /** Tombstones a descendant of a deleted record. It has `data` if the deleting device may not have seen it. */
-  cascadeDelete(descendant: RecordVersion): void {
-    const current = this.findVersion(descendant) ?? descendant;
-    if (current.deleted) return;
-    const isOverwritten = this.savedRecords.has(formatRecordKey(descendant));
-    if (!isOverwritten) this.keepLosingVersion(descendant, 'deleted');
-    this.publishVersion(createServerTombstone(current, current.fingerprints));
+  /** Tombstones the descendants of the deleted records. Those of `storedVersions` that have `data` are kept. */
+  cascadeDeletes(descendantKeys: readonly RecordKey[], storedVersions: readonly RecordVersion[]): void {
+    this.addStoredVersions(storedVersions);
+    for (const key of descendantKeys) {
+      const version = this.findVersion(key);
+      if (!version || version.deleted) continue;
+      const mapKey = formatRecordKey(key);
+      const data = this.savedRecords.get(mapKey)?.data ?? this.storedVersions.get(mapKey)?.data;
+      this.keepLosingVersion({ ...version, data }, 'deleted');
+      this.publishCorrection(createServerTombstone(version, version.fingerprints));
+    }
+  }
+
+  private addStoredVersions(versions: readonly RecordVersion[]): void {
+    for (const version of versions) this.storedVersions.set(formatRecordKey(version), version);
   }
 
   private acceptChange(change: ValidChange, stored: RecordVersion | undefined): void {
@@ -95,26 +105,37 @@ export class ConflictResolver {
       this.keepLosingVersion(stored, data ? 'edited' : 'deleted');
     }
     if (data) this.savedRecords.set(formatRecordKey(change), { type, id, data });
-    else this.deletedKeys.push({ type, id });
+    else this.acceptedDeletes.push(change);
     const fingerprints = appendFingerprint(stored, change);
-    this.publishVersion({ type, id, editedAt, deleted: !data, deviceId: this.deviceId, byteCount, fingerprints });
+    this.feedVersions.set(formatRecordKey(change), {
+      type,
+      id,
+      editedAt,
+      deleted: !data,
+      deviceId: this.deviceId,
+      byteCount,
+      fingerprints,
+    });
   }
 
   /** The winner is published again, because the sender's pulls skipped it while the change was queued. */
   private overruleChange(change: ValidChange, winner: RecordVersion, reason: ReplacementReason): void {
     const isSupersededBySender = winner.deviceId === this.deviceId && winner.editedAt >= change.editedAt;
     if (!isSupersededBySender && !hasSameContent(winner, change)) this.keepLosingVersion(change, reason);
-    this.publishVersion({ ...winner, fingerprints: appendFingerprint(winner, change) });
+    this.publishCorrection({ ...winner, fingerprints: appendFingerprint(winner, change) });
   }
 
   private keepLosingVersion(
     { type, id, editedAt, data }: ValidChange | RecordVersion,
     reason: ReplacementReason,
   ): void {
-    if (data) this.losingVersions.push({ type, id, editedAt, data, reason });
+    if (!data) return;
+    this.hasCorrections = true;
+    this.losingVersions.push({ type, id, editedAt, data, reason });
   }
 
-  private publishVersion(version: RecordVersion): void {
+  private publishCorrection(version: RecordVersion): void {
+    this.hasCorrections = true;
     this.feedVersions.set(formatRecordKey(version), version);
   }
 

@@ -6,12 +6,15 @@ export interface FeedHead {
   epoch: string;
   lastTimestamp: number;
   replacedRevision: number;
+  /** Milliseconds since 1970. */
+  databaseTime: number;
 }
 
 // pg_restore recreates the table, so its OID is a safeguard for a restore that skipped the UPDATE of sync_epoch.
 const SELECT_FEED_HEAD = `
   SELECT (SELECT id || '.' || tableoid FROM sync_epoch) AS epoch,
-    last_sync_timestamp AS "lastTimestamp", replaced_revision AS "replacedRevision"
+    last_sync_timestamp AS "lastTimestamp", replaced_revision AS "replacedRevision",
+    (extract(epoch FROM now()) * 1000)::bigint AS "databaseTime"
   FROM accounts WHERE id = $1`;
 
 async function queryFeedHead(client: Queryable, name: string, text: string, userId: string): Promise<FeedHead> {

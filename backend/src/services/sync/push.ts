@@ -3,6 +3,7 @@ import { listDescendantKeys } from '@crossweight/core/sync/descendants';
 import type { PushResult } from '@crossweight/core/sync/protocol';
 import { listParentKeys } from '@crossweight/core/sync/relations';
 import type { Pool } from 'pg';
+import type { Clock } from '../../clock';
 import type { Queryable } from '../../db/pool';
 import { runTransaction } from '../../db/transaction';
 import { validateChange, type ValidChange } from './changeValidation';
@@ -15,6 +16,7 @@ import { keepReplacedVersions } from './replacedVersions';
 export interface PushInput {
   deviceId: string;
   epoch?: string | null;
+  since?: number;
   changes: unknown[];
 }
 
@@ -55,12 +57,15 @@ async function resolveChanges(context: PushContext, changes: readonly ValidChang
 
 async function applyDeletes(context: PushContext, resolver: ConflictResolver): Promise<void> {
   const { client, userId, deviceId } = context;
-  const descendantKeys = await listDescendantKeys(resolver.deletedKeys, (...relation) =>
+  const descendantKeys = await listDescendantKeys(resolver.acceptedDeletes, (...relation) =>
     listChildIds(client, userId, ...relation),
   );
-  const descendants = await loadVersions(context, descendantKeys, (version) => isConcurrent(version, deviceId, null));
-  for (const descendant of descendants) resolver.cascadeDelete(descendant);
-  await deleteRecordRows(client, userId, resolver.deletedKeys);
+  // A device knowingly deletes what it wrote itself before the delete.
+  const deleteTime = Math.min(...resolver.acceptedDeletes.map((change) => change.editedAt));
+  const isKept = (version: RecordVersion) =>
+    isConcurrent(version, deviceId, null) || (version.deviceId === deviceId && version.editedAt > deleteTime);
+  resolver.cascadeDeletes(descendantKeys, await loadVersions(context, descendantKeys, isKept));
+  await deleteRecordRows(client, userId, resolver.acceptedDeletes);
 }
 
 function compareChanges(left: ValidChange, right: ValidChange): number {
@@ -69,7 +74,12 @@ function compareChanges(left: ValidChange, right: ValidChange): number {
   );
 }
 
-export function pushChanges(pool: Pool, userId: string, { deviceId, epoch, changes }: PushInput): Promise<PushResult> {
+export function pushChanges(
+  pool: Pool,
+  clock: Clock,
+  userId: string,
+  { deviceId, epoch, since, changes }: PushInput,
+): Promise<PushResult> {
   const validationResults = changes.map((change) => validateChange(userId, change));
   const validationRejections = validationResults.filter((result) => 'code' in result);
   const validChanges = validationResults.filter((result) => 'fingerprint' in result).sort(compareChanges);
@@ -82,8 +92,20 @@ export function pushChanges(pool: Pool, userId: string, { deviceId, epoch, chang
     const resolver = await resolveChanges(context, validChanges);
     await writeRecordRows(client, userId, [...resolver.savedRecords.values()]);
     await applyDeletes(context, resolver);
-    await appendToFeed(client, userId, [...resolver.feedVersions.values()]);
+    const cursor = await appendToFeed(client, userId, head, [...resolver.feedVersions.values()]);
     await keepReplacedVersions(client, userId, resolver.losingVersions);
-    return { rejected: [...validationRejections, ...resolver.rejections], epoch: head.epoch };
+
+    const isDeviceCurrent = since === head.lastTimestamp && !resolver.hasCorrections;
+    const position = {
+      cursor,
+      epoch: head.epoch,
+      serverTime: clock.getTime(),
+      replacedRevision: head.replacedRevision,
+    };
+    return {
+      rejected: [...validationRejections, ...resolver.rejections],
+      epoch: head.epoch,
+      position: isDeviceCurrent ? position : undefined,
+    };
   });
 }

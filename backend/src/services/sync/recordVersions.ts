@@ -1,5 +1,6 @@
 import type { RecordFields, RecordKey } from '@crossweight/core/sync/change';
 import type { Queryable } from '../../db/pool';
+import type { FeedHead } from './feedHead';
 
 /** A row of `record_versions`. */
 export interface RecordVersion extends RecordKey {
@@ -32,31 +33,31 @@ export async function listRecordVersions(
   return rows;
 }
 
-/** Gives each version a server timestamp above the user's last one. The caller holds the lock of `lockFeedHead`. */
+/** Gives each version a server timestamp above that of `head`, which must be locked. Returns the last timestamp. */
 export async function appendToFeed(
   client: Queryable,
   userId: string,
+  head: FeedHead,
   versions: readonly RecordVersion[],
-): Promise<void> {
-  if (versions.length === 0) return;
-  const rows = versions.map(({ data, ...version }, index) => ({ ...version, position: index + 1 }));
+): Promise<number> {
+  if (versions.length === 0) return head.lastTimestamp;
+  const startTimestamp = Math.max(head.lastTimestamp, head.databaseTime);
+  const lastTimestamp = startTimestamp + versions.length;
+  const rows = versions.map(({ data, ...version }, index) => ({ ...version, timestamp: startTimestamp + index + 1 }));
   await client.query({
     name: 'appendToFeed',
     text: `
-      WITH counter AS (
-        UPDATE accounts
-        SET last_sync_timestamp = greatest(last_sync_timestamp, (extract(epoch FROM now()) * 1000)::bigint) + $3
-        WHERE id = $1 RETURNING last_sync_timestamp - $3 AS start
-      )
-      INSERT INTO record_versions (user_id, id, type, server_timestamp, edited_at, deleted, device_id, byte_count, fingerprints)
-      SELECT $1, id, type, start + position, "editedAt", deleted, "deviceId", "byteCount", fingerprints
-      FROM counter, jsonb_to_recordset($2) AS version (
-        id uuid, type text, position integer, "editedAt" bigint, deleted boolean, "deviceId" text, "byteCount" integer,
-        fingerprints text[]
+      WITH head AS (UPDATE accounts SET last_sync_timestamp = $3 WHERE id = $1)
+      INSERT INTO record_versions
+        (user_id, id, type, server_timestamp, edited_at, deleted, device_id, byte_count, fingerprints)
+      SELECT $1, version.* FROM jsonb_to_recordset($2) AS version (
+        id uuid, type text, "timestamp" bigint, "editedAt" bigint, deleted boolean, "deviceId" text,
+        "byteCount" integer, fingerprints text[]
       )
       ON CONFLICT (user_id, id, type) DO UPDATE SET
         server_timestamp = excluded.server_timestamp, edited_at = excluded.edited_at, deleted = excluded.deleted,
         device_id = excluded.device_id, byte_count = excluded.byte_count, fingerprints = excluded.fingerprints`,
-    values: [userId, JSON.stringify(rows), rows.length],
+    values: [userId, JSON.stringify(rows), lastTimestamp],
   });
+  return lastTimestamp;
 }

@@ -16,13 +16,13 @@ export async function saveServerRecord<Type extends RecordType>(
 ): Promise<void> {
   const key = { type: record.type, id: record.id };
   const data = parseRecordData(record.type, record.data);
-  await lockFeedHead(client, userId);
+  const head = await lockFeedHead(client, userId);
   const [stored] = await listRecordVersions(client, userId, [key]);
   await writeRecordRows(client, userId, [{ ...key, data }]);
   // The lowest possible editedAt, so that any device's edit wins.
   const editedAt = (stored?.editedAt ?? 0) + 1;
   const byteCount = Buffer.byteLength(JSON.stringify(data));
-  await appendToFeed(client, userId, [
+  await appendToFeed(client, userId, head, [
     { ...key, editedAt, deleted: false, deviceId: null, byteCount, fingerprints: [] },
   ]);
 }
