@@ -1,4 +1,4 @@
-import { addMonths, buildMonthGrid, getMonthRange } from './months';
+import { addMonths, buildMonthGrid, getMonthRange, parseScheduleView } from './months';
 
 describe('months', () => {
   it('pads a grid to whole weeks that start on Sunday', () => {
@@ -13,6 +13,13 @@ describe('months', () => {
 
   it('includes the leap day in the range of February', () => {
     expect(getMonthRange('2028-02')).toEqual({ firstDate: '2028-02-01', lastDate: '2028-02-29' });
+  });
+
+  it('shows the current month for malformed URL parameters', () => {
+    expect(parseScheduleView({ month: '2026-13', date: 'soon' }, '2026-06-20')).toEqual({
+      month: '2026-06',
+      selectedDate: null,
+    });
   });
 
   it('steps back across the new year', () => {

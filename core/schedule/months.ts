@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { calendarDateSchema } from '../records/fields';
 
 // A month is `YYYY-MM`.
 
@@ -9,6 +10,13 @@ export interface DateRange {
 
 export function getMonth(date: string): string {
   return date.slice(0, 7);
+}
+
+/** Reads the month and the selected day from URL parameters, ignoring malformed ones. */
+export function parseScheduleView(parameters: { month?: string; date?: string }, today: string) {
+  const selectedDate = calendarDateSchema.safeParse(parameters.date).data ?? null;
+  const firstDate = calendarDateSchema.safeParse(`${parameters.month}-01`).data;
+  return { month: getMonth(selectedDate ?? firstDate ?? today), selectedDate };
 }
 
 export function addMonths(month: string, monthCount: number): string {

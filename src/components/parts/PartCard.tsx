@@ -49,7 +49,7 @@ export function PartCard({ summary: { part, gauge, usage, uncountedSessionCount 
         </Row>
         {gauge && <LifeBar gauge={gauge} />}
         <Row>
-          <Column fills>
+          <Column gap="none" fills>
             <AppText variant="caption" color="muted">
               {usageText}
             </AppText>

@@ -1,5 +1,6 @@
 import { convertToInstant } from '@crossweight/core/schedule/eventDates';
 import { defineEventFormSchema, type EventFormValues } from '@crossweight/core/schedule/eventForm';
+import { getMonth } from '@crossweight/core/schedule/months';
 import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '../../db/schedule/scheduleQueries';
 import { createEvents, updateEvents } from '../../db/schedule/scheduleWrites';
@@ -29,9 +30,8 @@ export function EventForm({ detail, storedValues }: EventFormProps) {
     storedValues,
   });
 
-  function closeForm() {
+  function requestAccessForReminder() {
     if (form.getValues('reminderMinutes') !== null) void requestAlertAccess();
-    navigation.goBack();
   }
 
   function addEvents() {
@@ -40,7 +40,9 @@ export function EventForm({ detail, storedValues }: EventFormProps) {
         createEvents(transaction, { ...fields, date: convertToInstant({ date, time }) }, isWeekly ? repeatUntil : null),
       (eventIds) => {
         showSnackbar(t('form.added', { count: eventIds.length }));
-        closeForm();
+        requestAccessForReminder();
+        const view = { month: getMonth(form.getValues('date')) };
+        navigation.popTo('Tabs', { screen: 'ScheduleTab', params: { screen: 'Schedule', params: view } });
       },
     );
   }
@@ -49,10 +51,16 @@ export function EventForm({ detail, storedValues }: EventFormProps) {
     const needsScope = followingCount > 0 && (await form.trigger());
     const scope = needsScope ? await askSeriesScope({ title: t('series.saveTitle'), followingCount }) : 'single';
     if (scope === null) return;
-    await submitForm((transaction, values, { date, time, isWeekly, repeatUntil, ...touchedFields }) => {
-      const instant = date || time ? convertToInstant(values) : undefined;
-      return updateEvents(transaction, event.id, { ...touchedFields, date: instant }, scope);
-    }, closeForm);
+    await submitForm(
+      (transaction, values, { date, time, isWeekly, repeatUntil, ...touchedFields }) => {
+        const instant = date || time ? convertToInstant(values) : undefined;
+        return updateEvents(transaction, event.id, { ...touchedFields, date: instant }, scope);
+      },
+      () => {
+        requestAccessForReminder();
+        navigation.goBack();
+      },
+    );
   }
 
   return (

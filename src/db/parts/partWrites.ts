@@ -5,7 +5,7 @@ import type { Part } from '@crossweight/core/records/part';
 import type { RecordInput } from '@crossweight/core/records/recordTypes';
 import type { Reader, Transaction } from '../database';
 import { getRecord } from '../records';
-import { RecordNotFoundError } from '../recordWrites';
+import { requireFound } from '../requireFound';
 import { listDaySessions } from './sessionRuns';
 
 interface DayPosition {
@@ -45,8 +45,7 @@ export async function changePart(
   partId: string,
   change: (part: Part) => Part | Promise<Part>,
 ): Promise<void> {
-  const part = await getRecord(transaction, 'part', partId);
-  if (!part) throw new RecordNotFoundError(`part ${partId} does not exist`);
+  const part = requireFound(await getRecord(transaction, 'part', partId), 'part', partId);
   await transaction.patchRecord('part', partId, await change(part));
 }
 

@@ -1,6 +1,6 @@
 import { toCalendarDate } from '@crossweight/core/dates/calendarDates';
-import { MAX_NAME_LENGTH } from '@crossweight/core/records/fields';
 import type { RecordData, RecordInput } from '@crossweight/core/records/recordTypes';
+import { truncateName } from '@crossweight/core/records/truncateName';
 import {
   convertToLocal,
   getMaintenanceInstant,
@@ -37,7 +37,7 @@ export async function createMaintenanceEvent(
 ): Promise<void> {
   if (await findUpcomingMaintenance(transaction, partId, toCalendarDate(now))) return;
   await createEvents(transaction, {
-    title: title.slice(0, MAX_NAME_LENGTH),
+    title: truncateName(title),
     type: 'maintenance',
     date: getMaintenanceInstant(now),
     reminderMinutes: 0,

@@ -4,7 +4,7 @@ import { ScheduleScreen } from '../../screens/schedule/ScheduleScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type ScheduleParams = {
-  Schedule: undefined;
+  Schedule: { month?: string; date?: string } | undefined;
   EventDetail: { eventId: string };
   EventForm: { eventId?: string; date?: string } | undefined;
 };

@@ -1,15 +1,14 @@
 import { MAX_NAME_LENGTH } from '@crossweight/core/records/fields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ChipSelect } from '../../components/common/ChipGroup';
+import { FixedContent } from '../../components/common/FixedContent';
 import { FloatingAddButton } from '../../components/common/FloatingAddButton';
 import { ListContent } from '../../components/common/ListContent';
 import { MessageView } from '../../components/common/MessageView';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { SearchField } from '../../components/common/SearchField';
-import { Column } from '../../components/common/Stack';
 import { PartCard } from '../../components/parts/PartCard';
 import { PART_FILTERS, type PartFilter, searchParts } from '../../db/parts/partList';
 import { PART_TABLES } from '../../db/parts/partSummaries';
@@ -17,7 +16,6 @@ import { keepPreviousData } from '../../hooks/keepPreviousData';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { ScreenProps } from '../../navigation/types';
-import { space } from '../../theme/tokens';
 
 const PAGE_SIZE = 20;
 
@@ -38,7 +36,7 @@ export function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
 
   return (
     <ScreenLayout title={t('title')}>
-      <Column gap="md" style={styles.filters}>
+      <FixedContent>
         <SearchField
           label={t('list.search')}
           value={searchText}
@@ -52,7 +50,7 @@ export function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
           value={filter}
           onChange={setFilter}
         />
-      </Column>
+      </FixedContent>
       <QueryView query={query}>
         {({ items, hasMore }) => (
           <ListContent
@@ -71,7 +69,3 @@ export function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: space.xl, paddingBottom: space.sm },
-});

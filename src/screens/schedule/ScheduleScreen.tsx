@@ -1,16 +1,15 @@
 import { formatDateWithWeekday } from '@crossweight/core/dates/calendarDates';
 import { isOnDate } from '@crossweight/core/schedule/agenda';
-import { getMonth, getMonthRange, getSeasonRange } from '@crossweight/core/schedule/months';
-import { useState } from 'react';
+import { getMonth, getMonthRange, getSeasonRange, parseScheduleView } from '@crossweight/core/schedule/months';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { FloatingAddButton } from '../../components/common/FloatingAddButton';
-import { ListContent } from '../../components/common/ListContent';
 import { MessageView } from '../../components/common/MessageView';
 import { PillButton } from '../../components/common/PillButton';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { Column, Row } from '../../components/common/Stack';
 import { AgendaCard } from '../../components/schedule/AgendaCard';
 import { AlertAccessNotice } from '../../components/schedule/AlertAccessNotice';
@@ -26,22 +25,25 @@ import type { ScreenProps } from '../../navigation/types';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { space } from '../../theme/tokens';
 
-export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
+export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>) {
   const { t } = useTranslation('schedule');
   const database = useDatabase();
   const today = useToday();
   const { refresh } = useSync();
-  const [month, setMonth] = useState(getMonth(today));
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const { month, selectedDate } = parseScheduleView(route.params ?? {}, today);
   const query = useLiveQuery(AGENDA_TABLES, loadMonthAgenda, month);
   const hasReminders = useLiveQuery(['schedule_events'], hasUpcomingReminder, today).data;
   const monthItems = query.data ?? [];
+  const visibleItems = monthItems.filter((item) => selectedDate === null || isOnDate(item, selectedDate));
   const year = month.slice(0, 4);
   const defaultDate = month === getMonth(today) ? today : getMonthRange(month).firstDate;
 
   function showMonth(nextMonth: string) {
-    setMonth(nextMonth);
-    setSelectedDate(null);
+    navigation.setParams({ month: nextMonth, date: undefined });
+  }
+
+  function selectDate(date: string | null) {
+    navigation.setParams({ month, date: date ?? undefined });
   }
 
   async function exportSeason() {
@@ -56,45 +58,40 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
       isTabRoot
       actions={[{ icon: 'share-outline', label: t('export.action', { year }), onPress: exportSeason }]}
     >
-      <ListContent
-        data={monthItems.filter((item) => selectedDate === null || isOnDate(item, selectedDate))}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <AgendaCard item={item} today={today} />}
-        ListHeaderComponent={
-          <Column gap="xs" style={styles.header}>
-            {hasReminders && <AlertAccessNotice />}
-            <MonthSwitcher month={month} currentMonth={getMonth(today)} onChange={showMonth} />
-            <MonthGrid
-              month={month}
-              today={today}
-              items={monthItems}
-              selectedDate={selectedDate}
-              onSelectDate={setSelectedDate}
-            />
-            {selectedDate !== null && (
-              <Row isSpread>
-                <AppText variant="label" role="heading">
-                  {formatDateWithWeekday(selectedDate, today)}
-                </AppText>
-                <PillButton variant="link" label={t('month.showAll')} onPress={() => setSelectedDate(null)} />
-              </Row>
-            )}
-          </Column>
-        }
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
+      <ScrollContent onRefresh={refresh} hasFloatingButton>
+        {hasReminders && <AlertAccessNotice />}
+        <Column gap="xs">
+          <MonthSwitcher month={month} currentMonth={getMonth(today)} onChange={showMonth} />
+          <MonthGrid
+            month={month}
+            today={today}
+            items={monthItems}
+            selectedDate={selectedDate}
+            onSelectDate={selectDate}
+          />
+          {selectedDate !== null && (
+            <Row isSpread>
+              <AppText variant="label" role="heading">
+                {formatDateWithWeekday(selectedDate, today)}
+              </AppText>
+              <PillButton variant="link" label={t('month.showAll')} onPress={() => selectDate(null)} />
+            </Row>
+          )}
+        </Column>
+        <QueryView query={query}>
+          {() =>
+            visibleItems.length > 0 ? (
+              visibleItems.map((item) => <AgendaCard key={item.id} item={item} today={today} />)
+            ) : (
               <MessageView
                 icon="calendar-outline"
                 title={t(selectedDate ? 'month.emptyDay' : 'month.emptyMonth')}
                 message={t('month.emptyMessage')}
               />
-            )}
-          </QueryView>
-        }
-        onRefresh={refresh}
-        hasFloatingButton
-      />
+            )
+          }
+        </QueryView>
+      </ScrollContent>
       <FloatingAddButton
         label={t('addEvent')}
         onPress={() => navigation.navigate('EventForm', { date: selectedDate ?? defaultDate })}
