@@ -1,7 +1,7 @@
 import type { ScheduleEvent } from '../records/scheduleEvent';
 
 /** iOS keeps only 64 pending notifications for an app. */
-export const MAX_PLANNED_REMINDERS = 60;
+const MAX_PLANNED_REMINDERS = 60;
 const MS_PER_MINUTE = 60_000;
 
 export interface PlannedReminder {

@@ -2,8 +2,6 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { systemNotifier } from './systemNotifier';
 
-jest.mock('expo-notifications', () => jest.requireActual('../../../test/support/notificationsMock'));
-
 const notifications = jest.mocked(Notifications);
 const TAP = { notification: { request: { identifier: 'event-1' } } } as Notifications.NotificationResponse;
 

@@ -2,7 +2,6 @@ import { formatDateWithWeekday } from '@crossweight/core/dates/calendarDates';
 import { isOnDate } from '@crossweight/core/schedule/agenda';
 import { getMonth, getMonthRange, getSeasonRange, parseScheduleView } from '@crossweight/core/schedule/months';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { FloatingAddButton } from '../../components/common/FloatingAddButton';
 import { MessageView } from '../../components/common/MessageView';
@@ -99,7 +98,3 @@ export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>) {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingBottom: space.sm },
-});
