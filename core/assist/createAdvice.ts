@@ -33,9 +33,15 @@ export function createAdvice(context: AssistContext, history: PastSession[] = []
   const candidates = listAdvisableCandidates(sheet, diagnosis)
     .filter(({ lever }) => !excludedLevers.includes(lever))
     .map((candidate) => attachEvidence(sheet, runs, candidate));
+  // "I added stagger and now it is loose" points at the cure as clearly as a question does.
+  const blamedCandidates = candidates.filter((candidate) =>
+    mentions.some(
+      ({ lever, direction }) => lever === candidate.lever && direction && direction !== candidate.direction,
+    ),
+  );
   const ranked = rankCandidates(candidates, {
     feedback: context.feedback,
-    askedLevers: askedMentions.map(({ lever }) => lever),
+    askedLevers: [...askedMentions, ...blamedCandidates].map(({ lever }) => lever),
   });
   const suggestions = promoteUndos(sheet, ranked, context.adjustments)
     .slice(0, MAX_SUGGESTION_COUNT)

@@ -79,6 +79,7 @@ export const SYMPTOMS = {
   tireCold: defineTire('Tires stay cold', 'The tires come in sooner'),
 
   overRevving: defineEngine('On the limiter too early', 'More top speed, fewer revs'),
+  noTopSpeed: defineEngine('Slow on the straight', 'More top speed'),
   bogging: defineEngine('Bogs or will not pull', 'Stronger acceleration'),
   engineHot: defineEngine('Engine or motor runs hot', 'Runs cooler'),
   lean: defineEngine('Runs lean', 'A safer, richer mixture'),

@@ -3,6 +3,7 @@ import type { Queryable } from '../db/pool';
 
 /** About two seasons. Bounds the cost of a request, however long the notebook grows. */
 const HISTORY_WEEKEND_COUNT = 60;
+const MAX_SESSION_COUNT = 1_000;
 
 // Sessions without feedback are returned too, so that the sessions around them do not look consecutive.
 const HISTORY_SQL = `
@@ -25,7 +26,8 @@ const HISTORY_SQL = `
     SELECT entry_rating, middle_rating, exit_rating FROM feedbacks
     WHERE user_id = $1 AND session_id = sessions.id LIMIT 1
   ) AS feedback ON true
-  ORDER BY weekends.id, sessions."order", sessions.id`;
+  ORDER BY weekends.id, sessions."order", sessions.id
+  LIMIT $4`;
 
 /** Empty for a vehicle that does not belong to `userId`. */
 export async function loadVehicleHistory(
@@ -33,6 +35,11 @@ export async function loadVehicleHistory(
   userId: string,
   vehicleId: string,
 ): Promise<PastSession[]> {
-  const { rows } = await database.query<PastSession>(HISTORY_SQL, [userId, vehicleId, HISTORY_WEEKEND_COUNT]);
+  const { rows } = await database.query<PastSession>(HISTORY_SQL, [
+    userId,
+    vehicleId,
+    HISTORY_WEEKEND_COUNT,
+    MAX_SESSION_COUNT,
+  ]);
   return rows;
 }

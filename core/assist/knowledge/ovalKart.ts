@@ -67,7 +67,7 @@ const LEVERS: Lever[] = [
       change: 'Move the RR out',
       reason: 'A wider rear loads the RR more gently.',
       sideEffect: 'Less side bite.',
-      helps: { hop: 9, bicycling: 9, boundUp: 6 },
+      helps: { hop: 9, bicycling: 9, boundUp: 6, rough: 6 },
     },
     less: {
       change: 'Move the RR in',

@@ -57,7 +57,7 @@ const LEVERS: Lever[] = [
       change: 'Soften the RF spring',
       reason: 'The RF takes less of the load, so both front tires steer.',
       sideEffect: 'More dive. Reset the ride height.',
-      helps: { tight: [9, 7, 0] },
+      helps: { tight: [9, 7, 0], tireHot: 6 },
     },
   },
   {

@@ -130,7 +130,7 @@ const LEVERS: Lever[] = [
       change: 'Take out top wing angle',
       reason: 'The track supplies the grip, so the car can shed drag.',
       sideEffect: 'Less grip if it slicks off.',
-      helps: { highGrip: 5, fastTrack: 6 },
+      helps: { noTopSpeed: 9, highGrip: 5, fastTrack: 6 },
     },
   },
   {

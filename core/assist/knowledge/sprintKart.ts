@@ -53,7 +53,7 @@ const LEVERS: Lever[] = [
       change: 'Widen the rear',
       reason: 'The outside rear is loaded more gently, so it stops gripping and letting go.',
       sideEffect: 'Less side bite. Stay within the rules.',
-      helps: { hop: 10, bicycling: 10, boundUp: 8, highGrip: 9, drying: 7 },
+      helps: { hop: 10, bicycling: 10, boundUp: 8, highGrip: 9, rough: 8, drying: 7 },
     },
     less: {
       change: 'Narrow the rear',
@@ -107,7 +107,7 @@ const LEVERS: Lever[] = [
       change: 'Raise the front of the chassis',
       reason: 'More load moves onto the outside front.',
       sideEffect: 'Check the toe afterwards.',
-      helps: { tight: [7, 7, 0], noLift: 6, wet: 5 },
+      helps: { tight: [7, 7, 0], noLift: 6, bottoming: 10, wet: 5 },
     },
     less: {
       change: 'Lower the front of the chassis',
@@ -125,7 +125,7 @@ const LEVERS: Lever[] = [
       change: 'Raise the rear of the chassis',
       reason: 'More load moves onto the outside rear.',
       sideEffect: 'Can hop.',
-      helps: { loose: [0, 6, 8], noDrive: 8, noSideBite: 8, wet: 5, lowGrip: 6 },
+      helps: { loose: [0, 6, 8], noDrive: 8, noSideBite: 8, bottoming: 10, wet: 5, lowGrip: 6 },
     },
     less: {
       change: 'Lower the rear of the chassis',

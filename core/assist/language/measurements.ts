@@ -30,7 +30,10 @@ const SAG_LEXICON = compileLexicon<'rider_sag' | 'bike_only_sag'>([
   ['bike_only_sag', '(free|static|only) sag ~ #, # mm? of? (free|static) sag?'],
   ['rider_sag', '(rider|race)? sag ~ #, # mm? of? (rider|race|rear|front)? sag'],
 ]);
-const MOTOR_TEMPERATURE_LEXICON = compileLexicon([['motor', 'motor (temp|temperature)? ~ #']]);
+const ENGINE_TEMPERATURE_LEXICON = compileLexicon<'motor' | 'water'>([
+  ['motor', 'motor (temp|temperature)? ~ #(?!kv|rpm)'],
+  ['water', '(water|coolant) (temp|temperature)? ~ #'],
+]);
 const FRONT_DRIVE = compilePattern('fwd|front wheel? drive');
 const MIN_TREAD_TEMPERATURE = 30;
 
@@ -75,8 +78,8 @@ export function findSagValues(tokens: string[]): Record<string, number> {
 }
 
 /** "The motor comes off at 190", in the racer's own temperature unit. */
-export function findMotorTemperature(tokens: string[]): number | undefined {
-  return findLabeledNumbers(tokens, MOTOR_TEMPERATURE_LEXICON).motor;
+export function findEngineTemperatures(tokens: string[]): { motor?: number; water?: number } {
+  return findLabeledNumbers(tokens, ENGINE_TEMPERATURE_LEXICON);
 }
 
 /** "My front-drive Civic", as a sheet value. */

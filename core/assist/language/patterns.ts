@@ -63,7 +63,9 @@ function countTokens(text: string): number {
 export function findMatches<Value>(tokens: string[], lexicon: Lexicon<Value>): Match<Value>[] {
   const text = `${tokens.join(' ')} `;
   const tokenIndexByOffset = new Map([...text.matchAll(/\S+/g)].map((token, index) => [token.index, index]));
-  const candidates = lexicon.flatMap(({ value, expression }) =>
+  // `matchAll` copies its expression, which costs more than the search itself.
+  const matchingEntries = lexicon.filter(({ expression }) => text.search(expression) >= 0);
+  const candidates = matchingEntries.flatMap(({ value, expression }) =>
     [...text.matchAll(expression)].flatMap((match) => {
       const start = tokenIndexByOffset.get(match.index);
       return start === undefined ? [] : [{ value, start, end: start + countTokens(match[0]) }];

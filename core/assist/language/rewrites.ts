@@ -73,6 +73,8 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\ba (?:lot|ton)\b(?! of)/g, 'too much'],
   [/\bbottom(?:ing|s|ed)\b(?! out)/g, 'bottom out'],
   [/\bdrying\b(?! out| up| off)/g, 'dry out'],
+  [/\b(?:no|lack|lacks|lacking|poor|need more|want more) (front )?(?:feel|feedback|confidence)\b/g, '$1 vague'],
+  [/\bstink ?bug\w*/g, 'stinkbug'],
   // "Help me tighten it up" reports a loose car; "it tightens up" reports a tight one.
   [new RegExp(`${NOT_A_TENDENCY}\\b(?:tighten|(?<=to |i |we )snug)${GOAL_OBJECT}`, 'g'), 'loose'],
   [new RegExp(`${NOT_A_TENDENCY}\\b(?:loosen|(?<=to |i |we |me |will |would )free)${GOAL_OBJECT}`, 'g'), 'tight'],
@@ -80,7 +82,7 @@ export const PHRASE_REWRITES: Rewrite[] = [
     new RegExp(`\\bfree ${VEHICLE} up\\b|\\bneeds? (?:to be )?(?:freed|freeing|loosened|loosening)(?: up)?`, 'g'),
     'tight',
   ],
-  [/\bneeds? (?:to be )?(?:tightened|tightening)(?: up)?/g, 'loose'],
+  [/\bneeds? (?:to be )?(?:tightened|tightening|snugged|snugging)(?: up)?/g, 'loose'],
   [new RegExp(`\\b(?:make|needs?|want)(?: ${VEHICLE})?(?: to be)?(?: a (?:bit|little))? tighter`, 'g'), 'loose'],
   [
     new RegExp(`\\b(?:make|needs?|want)(?: ${VEHICLE})?(?: to be)?(?: a (?:bit|little))? (?:looser|freer)`, 'g'),

@@ -1,3 +1,4 @@
+import { MAX_QUESTION_LENGTH } from '../context';
 import { PHRASE_REWRITES, PUNCTUATION_REWRITES } from './rewrites';
 import { correctSpelling } from './spelling';
 import { stemWord } from './stemming';
@@ -23,9 +24,11 @@ function splitWords(text: string): string[] {
   return text.split(' ').filter((word) => word !== '' && word.length <= MAX_WORD_LENGTH);
 }
 
-/** Returns word stems, numbers, `,` and `.`. */
+/** Returns word stems, numbers, `,` and `.`. Parsing is quadratic, so a long note is read only to the question limit. */
 export function tokenizeText(text: string): string[] {
-  const words = splitWords(applyRewrites(text.toLowerCase(), PUNCTUATION_REWRITES)).map(correctSpelling);
+  const words = splitWords(applyRewrites(text.slice(0, MAX_QUESTION_LENGTH).toLowerCase(), PUNCTUATION_REWRITES)).map(
+    correctSpelling,
+  );
   return splitWords(applyRewrites(words.join(' '), PHRASE_REWRITES))
     .map(stemWord)
     .filter((stem) => !STOP_WORD_STEMS.has(stem));

@@ -11,6 +11,7 @@ function resolveLostGrip({ phase, position }: Location, unlocatedSymptom: Sympto
 }
 
 function resolveNervous({ phase, position, speed }: Location, isMotorcycle: boolean): SymptomId {
+  if (speed === 'fast' && !isMotorcycle && position !== 'front') return 'loose';
   if (phase === 'entry') return 'unstable';
   if (isMotorcycle) return position === 'rear' || phase === 'middle' ? 'wallow' : 'headshake';
   if (position === 'front') return 'edgy';

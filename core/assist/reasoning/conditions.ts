@@ -19,6 +19,9 @@ const EXCLUSIVE_GROUPS: SymptomId[][] = [
 /** These surfaces have little grip, so "wet and slippery" adds nothing to "wet". */
 const LOW_GRIP_SURFACES: SymptomId[] = ['wet', 'mud', 'sand', 'hardpack'];
 
+/** The conditions of every past session are parsed too, which this keeps cheap. */
+const MAX_CONDITIONS_LENGTH = 400;
+
 const AIR_LIMITS_C = { cold: 10, hot: 32 };
 const TRACK_LIMITS_C = { cold: 13, hot: 45 };
 
@@ -27,7 +30,7 @@ export function applyAlias(sheet: Sheet, complaint: Complaint): Complaint {
 }
 
 function parseConditions(sheet: Sheet, text: string): Complaint[] {
-  return parseConditionsText(tokenizeText(text), sheet.discipline);
+  return parseConditionsText(tokenizeText(text.slice(0, MAX_CONDITIONS_LENGTH)), sheet.discipline);
 }
 
 function classifyTemperature(celsius: number | null, limits: { cold: number; hot: number }): Complaint[] {

@@ -1,6 +1,6 @@
 import type { SetupValues } from '../../records/fields';
 import { formatTemperature } from '../../units/temperature';
-import { findMotorTemperature } from '../language/measurements';
+import { findEngineTemperatures } from '../language/measurements';
 import type { Complaint } from '../symptoms';
 import type { Sheet } from './sheet';
 import { convertTypedTemperature } from './typedTemperature';
@@ -22,17 +22,12 @@ function judgeRevs({ values }: Sheet, { peak_rpm: peakRpm }: SetupValues): Compl
 }
 
 export function listEngineFindings(sheet: Sheet, readings: SetupValues, tokens: string[]): Complaint[] {
-  const typedDegrees = sheet.discipline === 'rc' ? findMotorTemperature(tokens) : undefined;
-  const motorCelsius =
-    typedDegrees === undefined ? readings.motor_temperature : convertTypedTemperature(sheet, typedDegrees);
-  return [
-    ...judgeTemperature(sheet, 'motor', motorCelsius, MAX_MOTOR_C),
-    ...judgeTemperature(
-      sheet,
-      'water',
-      readings.water_temperature,
-      sheet.discipline === 'kart' ? MAX_KART_WATER_C : MAX_WATER_C,
-    ),
-    ...judgeRevs(sheet, readings),
-  ];
+  const typed = findEngineTemperatures(tokens);
+  const getCelsius = (subject: 'motor' | 'water') => {
+    const degrees = typed[subject];
+    return degrees === undefined ? readings[`${subject}_temperature`] : convertTypedTemperature(sheet, degrees);
+  };
+  if (sheet.discipline === 'rc') return judgeTemperature(sheet, 'motor', getCelsius('motor'), MAX_MOTOR_C);
+  const waterLimit = sheet.discipline === 'kart' ? MAX_KART_WATER_C : MAX_WATER_C;
+  return [...judgeTemperature(sheet, 'water', getCelsius('water'), waterLimit), ...judgeRevs(sheet, readings)];
 }

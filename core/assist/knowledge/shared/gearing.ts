@@ -14,7 +14,7 @@ export const AXLE_RATIO: Lever = {
     change: 'Gear it taller',
     reason: 'A numerically lower ratio turns fewer revs and puts less torque on the tires.',
     sideEffect: 'Softer off the corner and on restarts.',
-    helps: { overRevving: 10, fastTrack: 9 },
+    helps: { overRevving: 10, noTopSpeed: 8, fastTrack: 9 },
   },
 };
 
@@ -32,6 +32,6 @@ export const SPROCKETS: Lever = {
     change: 'Gear it taller with a smaller rear sprocket',
     reason: 'Fewer teeth on the axle mean fewer revs at the same speed.',
     sideEffect: 'Softer off slow corners.',
-    helps: { overRevving: 10, fastTrack: 9 },
+    helps: { overRevving: 10, noTopSpeed: 10, fastTrack: 9 },
   },
 };

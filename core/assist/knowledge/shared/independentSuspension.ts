@@ -167,7 +167,7 @@ export const REAR_WING: Lever = {
     change: 'Take off rear wing',
     reason: 'The aerodynamic balance moves forward, and drag falls.',
     sideEffect: 'Less rear grip at speed.',
-    helps: { tight: [8, 8, 8], fastTrack: 7 },
+    helps: { tight: [8, 8, 8], noTopSpeed: 8, fastTrack: 7 },
   },
 };
 

@@ -82,7 +82,7 @@ export const RR_SPRING: Lever = {
     change: 'Soften the RR spring',
     reason: 'The rear tires share the load more evenly as the car rolls and squats.',
     sideEffect: 'May tighten the middle. Reset the ride height.',
-    helps: { loose: [0, 8, 8], noDrive: 8 },
+    helps: { loose: [0, 8, 8], noDrive: 8, tireHot: 5 },
   },
 };
 

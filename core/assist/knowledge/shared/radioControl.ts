@@ -142,7 +142,7 @@ export const RC_LEVERS: Lever[] = [
       change: 'Gear it taller with a larger pinion',
       reason: 'The car travels farther for each turn of the motor.',
       sideEffect: 'The motor runs hotter.',
-      helps: { overRevving: 10, fastTrack: 10 },
+      helps: { overRevving: 10, noTopSpeed: 10, fastTrack: 10 },
     },
     less: {
       change: 'Gear it shorter with a smaller pinion',
@@ -159,7 +159,7 @@ export const RC_LEVERS: Lever[] = [
       change: 'Add motor timing',
       reason: 'The motor revs higher.',
       sideEffect: 'More heat and less torque.',
-      helps: { overRevving: 6, fastTrack: 5 },
+      helps: { noTopSpeed: 7, fastTrack: 5 },
     },
     less: {
       change: 'Take out motor timing',

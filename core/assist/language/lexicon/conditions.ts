@@ -6,7 +6,8 @@ export const CONDITION_LEXICON = compileLexicon<Term>([
     'lowGrip',
     `(dry|black)? slick (off|over|up)?, slicker, slicken, slippery, slippy, greasy, slimy, dusty, glassy, polished, icy, (low|lower) GRIP, green TRACK, TRACK ~ green,
     loose (dry|dusty|loamy)? (TRACK|soil|gravel), (track|surface) loose(?!in|on|off|entry), TRACK (lose|no|lack|less) (GRIP|rubber), TRACK ~ (go away|slow down|glaze|blow off|blow out),
-    no rubber, GRIP level? (low|drop|go down)`,
+    no rubber, GRIP level? (low|drop|go down),
+    (go|turn) black, loose (and)? (dusty|dry)`,
   ],
   [
     'highGrip',
@@ -38,7 +39,8 @@ export const CONDITION_LEXICON = compileLexicon<Term>([
   ],
   [
     'thinAir',
-    `(high|higher|at|to) (altitude|elevation), mountain, thin air, air ~ (thin|thinner), humid, humidity, muggy, density altitude ~ (up|high|higher|climb|rise), # (feet|ft) (elevation|altitude|above sea level)`,
+    `(high|higher|at|to) (altitude|elevation), mountain, thin air, air ~ (thin|thinner), humid, humidity, muggy, density altitude ~ (up|high|higher|climb|rise), # (feet|ft) (elevation|altitude|above sea level),
+    at # (feet|ft)`,
   ],
   [
     'denseAir',
@@ -53,13 +55,14 @@ export const CONDITION_LEXICON = compileLexicon<Term>([
   ],
   [
     'fastTrack',
-    `(long|longer|big|bigger|large|larger|fast|faster|open|high speed|flowing) TRACK, (long|longer) (straight|straightaway), TRACK (longer|bigger)`,
+    `(long|longer|big|bigger|large|larger|fast|faster|open|high speed|flowing) TRACK, (long|longer) (straight|straightaway), TRACK (longer|bigger),
+    half mile`,
   ],
 ]);
 
 /** Single words that are unambiguous only in the conditions field, where they cannot describe the vehicle. */
 export const BARE_CONDITION_LEXICON = compileLexicon<Term>([
-  ['lowGrip', 'green, loose, sloppy'],
+  ['lowGrip', 'green, loose, sloppy, gravel'],
   ['highGrip', 'heavy, hook up'],
   ['rubbered', 'rubber'],
   ['rough', 'rut, square edge'],

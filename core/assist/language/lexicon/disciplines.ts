@@ -19,7 +19,7 @@ const MOTORCYCLE_LEXICON = compileLexicon<Term>([
   ],
   [
     'lazy',
-    `(heavy|slow|sluggish|not) (to|on|in)? (tip|flick|lean|turn in|transition|steer), (steer|turn in|handle) too? heavy, (effort|muscle|wrestle|heavy) ~ (turn|steer|direction|corner|chicane|side to side|esses)`,
+    `(heavy|slow|sluggish|not) (to|on|in)? (tip|flick|transition), (steer|turn in|handle) too? heavy, (effort|muscle|wrestle|heavy) ~ (turn|steer|direction|corner|chicane|side to side|esses)`,
   ],
   [
     'packing',
@@ -40,7 +40,11 @@ const MOTORCYCLE_LEXICON = compileLexicon<Term>([
   ['chatter', `hop, skip, judder`],
   ['bottoming', `bottom(?!end|of), clank, metal to metal, (zip tie|o ring) ~ bottom`],
   ['toppingOut', `(fork|shock|suspension|rear|front) ~ top out`],
-  ['noDrive', `highside, high side`],
+  [
+    'noDrive',
+    `highside, high side,
+    rear (tire|wheel)? spin (up|come out)?`,
+  ],
   [
     'noseDown',
     `(nose|front) (down|low|dive|drop|heavy) ~ (jump|air), (jump|fly|land) ~ (nose|front) (down|low|first|heavy)`,
@@ -68,7 +72,11 @@ const KART_LEXICON = compileLexicon<Term>([
     `not (lift|unload|jack|pick up) ~ (inside|rear|wheel|lr), (inside|inner|lr) ~ not (to|enough)? (lift|unload|come|release|pick), not (inside|inner) ~ (lift|unload|up|off),
     (sit|stay|run|too) flat(?!out), LACK ~ (lift|jack), (inside|inner) rear ~ (drag|scrub|stay|plant|drop|set down|come down)`,
   ],
-  ['hop', `bounce, bouncy, skip, chatter, buck, EXCESS (lift|jack), lift ~ too (much|high)`],
+  [
+    'hop',
+    `bounce, bouncy, skip, chatter, buck, EXCESS (lift|jack), lift ~ too (much|high),
+    inside ~ (up|air) too (long|high)`,
+  ],
   ['boundUp', `(flat|dead|die) (off|on exit|out of|come)`],
   ['edgy', `steering too? heavy, heavy steering`],
   ['snap', `then ~ kick out?, (?<=push)kick`],
@@ -77,7 +85,8 @@ const KART_LEXICON = compileLexicon<Term>([
 const RC_LEXICON = compileLexicon<Term>([
   [
     'tractionRoll',
-    `roll over, rollover, tip over, (two|2) wheel(?!drive), bicycle, roll (in|on) ~ (corner|sweeper|carpet|chicane)`,
+    `roll over, rollover, tip over, (two|2) wheel(?!drive), bicycle, roll (in|on) ~ (corner|sweeper|carpet|chicane),
+    (lift|pick up) inside (rear|wheel)`,
   ],
   [
     'noseDown',

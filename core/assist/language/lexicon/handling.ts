@@ -8,7 +8,8 @@ export const HANDLING_LEXICON = compileLexicon<Term>([
     `(tight|tighter|tightest) (slow|low speed)? (corner|hairpin|section|stuff|infield|chicane|left|right|one|line|rut|slalom),
     (when|if|as|while) push (hard|harder)?(?!in|on|off|through), push (hard|harder) (?!in|on|off|through|at|mid|entry),
     free (sag|practice|play), loose (bolt|nut|chain|spoke), (bolt|nut|chain|budget|time|race) too? (loose|tight),
-    hot lap, (full|steering|more|much|of|extra) lock, lock (axle|diff|hub|rear end), lean (angle|over|on), (full|max|at|of) lean`,
+    hot lap, (full|steering|more|much|of|extra) lock, lock (axle|diff|hub|rear end), lean (angle|over|on), (full|max|at|of) lean,
+    knife edge, (sweet|dead) (spot|on|center)`,
   ],
   [
     'fine',
@@ -18,11 +19,12 @@ export const HANDLING_LEXICON = compileLexicon<Term>([
     'loose',
     `loose, looser, looseness, free, freer, loosen up?, oversteer, oversteery, sideways, fishtail, overrotate, overrotation,
     rear happy, spin (out|around), loop, swap end, (counter steer|countersteer|opposite lock), rotate too (much|fast|quick|quickly|hard),
-    EXCESS (rotation|yaw|front GRIP), rear ~ (step|kick|swing|hang|slide|wash|come|break|snap|whip|drift|skate|slip) (out|away|loose|wide),
+    EXCESS (rotation|yaw|front GRIP), rear ~ (step|kick|swing|hang|slide|wash|break|snap|whip|drift|skate|slip) (out|away|loose|wide), rear come (out|loose),
     (come|swing|whip) (around|round), step out, rear ~ (let go|pass|overtake|give up), (chase|lose|catch|hang) rear(?!GRIP),
     rear ~ not (stick|stay|hold|plant|grip), not rear ~ (under|behind|in line|planted), turn too (much|hard|sharp), back into corner,
     (rr|rear) ~ (hotter|wear (more|faster)) than (rf|front),
-    (need|want|add|induce) more? understeer`,
+    (need|want|add|induce) more? understeer,
+    turn right (more|to go), too much front(?=[.]|in|on|at|mid|and|$), crab, rear ~ out from under, not rear in(?=[.]|on|$)`,
   ],
   [
     'tight',
@@ -33,7 +35,8 @@ export const HANDLING_LEXICON = compileLexicon<Term>([
     run out of (track|road|room), (head|nose|drift|go|drive) ~ (for|to|toward|at) ~ (wall|fence), (drift|walk|move|climb) up track,
     (turn|rotate|steer|corner) (better|more|tighter|sharper), EXCESS (steering (lock|input|angle)|wheel), more (wheel|lock|steering lock) to, dump truck,
     (rf|front) ~ (hotter|wear (more|faster)) than (rr|rear),
-    (need|want|add|induce) more? oversteer, (pitch|throw|toss|back) ~ (sideways|in|entry) to ~ (turn|rotate), LACK corner speed`,
+    (need|want|add|induce) more? oversteer, (pitch|throw|toss|back) ~ (sideways|in|entry) to ~ (turn|rotate), LACK corner speed,
+    (no|lack|need more?|want more) front(?=[.]|in|on|at|mid|and|$), miss ~ apex, not (to)? come around, not (front|nose) (in|down|pointed|to ~ (turn|bite|stick))`,
   ],
   [
     'snap',
@@ -45,7 +48,8 @@ export const HANDLING_LEXICON = compileLexicon<Term>([
     (spin|light up|light|blow|smoke|buzz|haze|burn off|break) ~ (tire|wheel) (loose|up)?, (tire|wheel|rear) (only|simply)? spin(?!out|around),
     light up rear, rear light up, not (to|rear to?)? hook up?, not (put|lay)? GAS (down|to ground), not (go|drive|move) forward,
     not (drive|launch|dig) (off|out), hook up (better|more), (put|lay) GAS down better, drive off ~ (poor|bad|weak|terrible|lack),
-    not (stay)? up? on bar, fall off bar`,
+    not (stay)? up? on bar, fall off bar,
+    not come off corner, not (take|accept|handle|use) ~ throttle, not (go|launch) anywhere, spin (rear|rr|lr)(?!out|around) (tire|wheel)?`,
   ],
   [
     'noSideBite',
@@ -73,7 +77,8 @@ export const HANDLING_LEXICON = compileLexicon<Term>([
   [
     'edgy',
     `twitchy, twitch, edgy, darty, dart, hooky, grabby, pointy, too (aggressive|responsive|sensitive|direct|reactive|sharp),
-    EXCESS ~ steering, steering too (quick|fast), (easier|not) to? drive(?!off|out|forward), calm ~ (down|steering), front ~ (grab|dig|hook) in?`,
+    EXCESS ~ steering, steering too (quick|fast), (easier|not) to? drive(?!off|out|forward), calm ~ (down|steering), front ~ (grab|dig|hook) in?,
+    double steer`,
   ],
   [
     'lazy',
@@ -93,29 +98,34 @@ export const HANDLING_LEXICON = compileLexicon<Term>([
   ],
   [
     'bouncing',
-    `bounce, bouncy, porpoise, buck, (skip|upset|unsettled|unstable|nervous|jump|hop|skittish|throw|handful|bad|terrible) ~ BUMP, BUMP ~ (upset|unsettle|throw)`,
+    `bounce, bouncy, porpoise, buck, (skip|upset|unsettled|unstable|nervous|jump|hop|skittish|throw|handful|bad|terrible) ~ BUMP, BUMP ~ (upset|unsettle|throw),
+    not (take|ride|handle) ~ BUMP, (hook|catch|trip) ~ (rut|cushion|hole)`,
   ],
   [
     'bicycling',
     `bicycle, (two|2) wheel(?!drive), tip over, tippy, (lift|pick up) ~ (left side|both (inside|left)), (left side|inside wheel) ~ (off ground|in air),
-    up on right (side|tire)`,
+    up on right (side|tire),
+    turn over`,
   ],
   ['tractionRoll', `(traction|grip) (roll|flip), flip, barrel roll, (on|onto) (roof|lid), tumble, cartwheel`],
   [
     'wheelie',
     `wheelie, wheelstand, (lift|pull|carry|pick up) front (wheel|tire)?, (front|nose) (wheel|tire)? (lift|come up|in air|come? off ground),
-    (carry|pull) wheel, front light ~ (GAS|accelerate|acceleration|straight)`,
+    (carry|pull) wheel, front light ~ (GAS|accelerate|acceleration|straight),
+    pick (front|nose) (wheel|tire)? up, EXCESS forward? drive`,
   ],
   ['hop', `hop, judder, shudder`],
   ['chatter', `chatter, patter, vibrate, vibration`],
   [
     'boundUp',
     `bound up?, bind up?, lock down, (too|over) (stuck|hooked up|gripped up), overstuck, stuck (down|to|in track), EXCESS (side|rear|overall)? GRIP, scrub ~ speed, not (release|free up|roll free),
-    stuck(?!in|behind|with|at)`,
+    stuck(?!in|behind|with|at),
+    too grippy (at|in|on) rear, rear too grippy`,
   ],
   [
     'insideWheelspin',
-    `diff (out|unload), inside ~ (spin|wheelspin|light up) up?, (spin|light up) ~ inside (rear|front)? (tire|wheel)?, one (wheel|tire) (peel|fire|spin), one wheelspin, balloon`,
+    `diff (out|unload), inside ~ (spin|wheelspin|light up) up?, (spin|light up) ~ inside (rear|front)? (tire|wheel)?, one (wheel|tire) (peel|fire|spin), one wheelspin, balloon,
+    (lift|pick up|unload) inside (rear|front) (tire|wheel)? and spin`,
   ],
   [
     'bottoming',
@@ -129,10 +139,15 @@ export const HANDLING_LEXICON = compileLexicon<Term>([
   ],
   [
     'wallow',
-    `wallow, wallowy, pogo, float, floaty, mushy, springy, oscillate, underdamped, rebound too (fast|quick|quickly), spring back`,
+    `wallow, wallowy, pogo, float, floaty, mushy, springy, oscillate, underdamped, rebound too (fast|quick|quickly), spring back,
+    bounce ~ (after|on) ~ land, bounce (twice|again|several time), (continue|carry on) ~ bounce`,
   ],
   ['dive', `dive(?!in|bomb), nosedive, (front|nose|fork) ~ (collapse|drop|dip|plunge|sink), pitch forward, stinkbug`],
-  ['squat', `(?<!anti)squat, rear (sit|ride|sink) too? (low|down)`],
+  [
+    'squat',
+    `(?<!anti)squat, rear (sit|ride|sink) too? (low|down),
+    (sit|ride|sink) too? low (at|in) rear`,
+  ],
   ['tooSoft', `too soft, (fork|shock|suspension|front|rear) soft`],
   ['tooStiff', `too (stiff|firm), (fork|shock|suspension) too? (stiff|hard|firm)`],
 ]);

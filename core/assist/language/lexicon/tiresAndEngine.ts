@@ -12,7 +12,8 @@ export const TIRE_AND_ENGINE_LEXICON = compileLexicon<Term>([
     'pressureLow',
     `underinflated, (pressure|psi) ~ (too low|(under|below) ~ target|low|lower than), lack (tire)? (pressure|air), pressure not (come up|reach|build),
     both ~ (edge|shoulder) ~ HOT, (edge|shoulder) ~ HOT than (center|middle), HOT ~ both (edge|shoulder), (center|middle) ~ TIRE? ~ (cold|colder|cool|cooler|coolest),
-    (tire|sidewall) ~ (roll (over|under|onto|on)|fold|squirm|flex), roll ~ sidewall, (inside|inner) and (outside|outer) ~ HOT`,
+    (tire|sidewall) ~ (roll (over|under|onto|on)|fold|squirm|flex), roll ~ sidewall, (inside|inner) and (outside|outer) ~ HOT,
+    (rr|lr|rf) ~ (fold|roll under)`,
   ],
   [
     'innerEdgeHot',
@@ -38,14 +39,13 @@ export const TIRE_AND_ENGINE_LEXICON = compileLexicon<Term>([
   [
     'overRevving',
     `(hit|on|bounce|bang|into|against|reach|ride|sit|tag) ~ (limiter|chip|rev limit|redline), limiter, overrev, run out of (gear|rev|rpm), (rev|wind|top|max|tap|peak) out,
-    EXCESS (rpm|rev|gear), (rpm|rev) ~ too high, gear ~ too (short|low), undergeared, LACK (top (speed|end)|(straight line?|straightaway) speed),
-    (slow|passed|pulled|out of (speed|steam|breath)|LACK speed) ~ (straight|straightaway)`,
+    EXCESS (rpm|rev|gear), (rpm|rev) ~ too high, gear ~ too (short|low), undergeared`,
   ],
   [
     'bogging',
     `bog, boggy, lug, not (hit|reach|touch|see|pull|to|near|on) ~ (limiter|chip|redline|rpm|rev|top gear) limiter?, not (pull|accelerate), gear ~ too (tall|long|high), overgeared,
     (rpm|rev) ~ (too low|drop|fall), LACK (acceleration|punch|pull|grunt|(low|bottom) end|rpm|torque), (fall|drop) (off|out of) (pipe|powerband|power band|cam),
-    (sluggish|slow|soft|weak) (to? accelerate|acceleration|off|out of|come (off|out)), (engine|motor) ~ (lazy|flat|sluggish|labor|lay down)`,
+    (sluggish|slow|soft|weak) (to? accelerate|acceleration|off|out of|come (off|out)), (engine|motor) ~ (lazy|sluggish|labor)`,
   ],
   [
     'engineHot',
@@ -58,5 +58,10 @@ export const TIRE_AND_ENGINE_LEXICON = compileLexicon<Term>([
   [
     'rich',
     `rich, (four|4) stroke (at|on|down|in), blubber, burble, sputter, splutter, load up(?!on|rr|lr|rf), plug ~ (black|wet|sooty|oily), (black|sooty|wet|oily) ~ plug, foul, too fat`,
+  ],
+  [
+    'noTopSpeed',
+    `LACK (top (speed|end)|(straight line?|straightaway) speed), (top|straight line) speed ~ (down|low|poor), EXCESS drag(?!brake),
+    (slow|passed|pulled|out of (speed|steam|breath)|LACK (speed|time|ground)) ~ (straight|straightaway)`,
   ],
 ]);
