@@ -34,3 +34,7 @@ test('lists legacy fields last', () => {
     'Aileron trim 1 → 2',
   ]);
 });
+
+test('treats a legacy key named like an Object member as any other key', () => {
+  expect(describeDifferences({}, { constructor: 2 })).toEqual(['Constructor 2']);
+});

@@ -17,6 +17,11 @@ export function isSameValue(first: SetupValue | undefined, second: SetupValue | 
   return typeof first === 'number' && typeof second === 'number' ? isSameNumber(first, second) : first === second;
 }
 
+/** A legacy key is arbitrary text, and may also name a member of `Object.prototype`. */
+function getOwnValue(values: SetupValues, key: string): SetupValue | undefined {
+  return Object.hasOwn(values, key) ? values[key] : undefined;
+}
+
 /**
  * The fields whose values differ, in sheet order with legacy fields last.
  * To include calculated numbers, pass both setups through `resolveValues` first.
@@ -24,5 +29,10 @@ export function isSameValue(first: SetupValue | undefined, second: SetupValue | 
 export function diffSetups(template: ClassTemplate, from: SetupValues, to: SetupValues): SetupDifference[] {
   return [...getFieldIndex(template).values(), ...listLegacyFields(template, { ...from, ...to })]
     .filter(({ key }) => !isSameValue(from[key], to[key]))
-    .map((field) => ({ fieldKey: field.key, field, from: from[field.key], to: to[field.key] }));
+    .map((field) => ({
+      fieldKey: field.key,
+      field,
+      from: getOwnValue(from, field.key),
+      to: getOwnValue(to, field.key),
+    }));
 }

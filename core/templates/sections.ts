@@ -1,6 +1,6 @@
 import type { FieldGroup, FieldSpec, SectionLayout, TemplateField } from './types';
 
-const POSITION_LABELS = {
+export const POSITION_LABELS = {
   lf: 'LF',
   rf: 'RF',
   lr: 'LR',
@@ -21,7 +21,7 @@ export const AXLES: Position[] = ['front', 'rear'];
 export const SIDES: Position[] = ['left', 'right'];
 
 const PROPER_NOUN_PATTERN = /^Panhard/;
-const LAYOUTS_BY_POSITION_COUNT: Record<number, SectionLayout> = { 2: 'pair', 3: 'triple', 4: 'corners' };
+const LAYOUTS_BY_POSITION_COUNT: Record<number, SectionLayout> = { 2: 'pair', 4: 'corners' };
 
 export interface SectionDefinition {
   label: string;
@@ -34,10 +34,15 @@ export function defineField(key: string, label: string, spec: FieldSpec, shortLa
 }
 
 /** The field `<key>_<position>`, labeled like "RR cold pressure". */
-export function definePositionField(position: Position, key: string, label: string, spec: FieldSpec): TemplateField {
-  const positionLabel = POSITION_LABELS[position];
+export function definePositionField(
+  position: Position,
+  key: string,
+  label: string,
+  spec: FieldSpec,
+  shortLabel?: string,
+): TemplateField {
   const inlineLabel = PROPER_NOUN_PATTERN.test(label) ? label : label.charAt(0).toLowerCase() + label.slice(1);
-  return defineField(`${key}_${position}`, `${positionLabel} ${inlineLabel}`, spec, positionLabel);
+  return defineField(`${key}_${position}`, `${POSITION_LABELS[position]} ${inlineLabel}`, spec, shortLabel);
 }
 
 /** One measurement at each of `positions`, followed by the numbers calculated from them. */
@@ -45,11 +50,11 @@ export function defineGrid(
   positions: Position[],
   key: string,
   label: string,
-  spec: FieldSpec | ((position: Position) => FieldSpec),
+  spec: FieldSpec,
   calculatedFields: TemplateField[] = [],
 ): SectionDefinition {
   const fields = positions.map((position) =>
-    definePositionField(position, key, label, typeof spec === 'function' ? spec(position) : spec),
+    definePositionField(position, key, label, spec, POSITION_LABELS[position]),
   );
   return {
     label,

@@ -32,6 +32,14 @@ describe.each(TEMPLATES)('template $id', (template) => {
     expect(listDuplicates(fields.map((field) => field.label))).toEqual([]);
   });
 
+  test('has unique short labels within each section', () => {
+    const sections = [...template.groups, ...template.readingGroups].flatMap((group) => group.sections);
+    const duplicates = sections.flatMap(({ fieldKeys }) =>
+      listDuplicates(fieldKeys.map((key) => findField(template, key)!.shortLabel)),
+    );
+    expect(duplicates).toEqual([]);
+  });
+
   test('has ranges that hold at least two steps of every scale', () => {
     const invalidFields = numberFields.filter((field) =>
       Object.values({ ...field.scales, ...field.pressureScales }).some(({ unit, step }) => {

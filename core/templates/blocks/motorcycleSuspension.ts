@@ -72,15 +72,14 @@ export function defineRearShock(springRange: Range): FieldGroup {
 }
 
 function defineSagSection(axle: 'front' | 'rear', label: string, maxSag: number): SectionDefinition {
-  const defineLength = (key: string, lengthLabel: string, hint: string): TemplateField => ({
-    ...definePositionField(
+  const defineLength = (key: string, lengthLabel: string, hint: string): TemplateField =>
+    definePositionField(
       axle,
       key,
       `Length ${lengthLabel.toLowerCase()}`,
       defineNumber('mm', [20, 1000], 1, { hint }),
-    ),
-    shortLabel: lengthLabel,
-  });
+      lengthLabel,
+    );
   const defineSagField = (key: string, sagLabel: string, loadedLength: Formula) => {
     const formula = defineFormula('difference', `extended_length_${axle}`, loadedLength);
     return definePositionField(
@@ -88,6 +87,7 @@ function defineSagSection(axle: 'front' | 'rear', label: string, maxSag: number)
       key,
       sagLabel,
       defineNumber('mm', [0, maxSag], 1, { ...describeSteps('Higher', 'Lower', 'More sag lowers the bike'), formula }),
+      sagLabel,
     );
   };
   // The mean of the two settled lengths cancels seal friction; the second measurement is optional.

@@ -8,6 +8,7 @@ import {
   definePositionField,
   defineSection,
   FRONT_CORNERS,
+  POSITION_LABELS,
   REAR_CORNERS,
   type Position,
   type SectionDefinition,
@@ -35,6 +36,7 @@ export function defineHotPressures(positions: Position[], maxPsi: number): Secti
       'pressure_gain',
       'Pressure gain',
       defineNumber('psi', [-20, 40], 0.25, { formula, hint: 'Hot minus cold' }),
+      `${POSITION_LABELS[position]} gain`,
     );
   });
   return defineGrid(
@@ -56,7 +58,7 @@ export function defineTireTemperatures(): SectionDefinition {
     );
   const zoneFields = CORNERS.flatMap((corner) =>
     TREAD_ZONES.map((zone) => {
-      const shortLabel = `${corner.toUpperCase()} ${zone}`;
+      const shortLabel = `${POSITION_LABELS[corner]} ${zone}`;
       return defineField(`tire_temperature_${zone}_${corner}`, `${shortLabel} temperature`, temperature, shortLabel);
     }),
   );
@@ -65,8 +67,9 @@ export function defineTireTemperatures(): SectionDefinition {
     return definePositionField(
       corner,
       'temperature_spread',
-      'Temp spread',
+      'Temperature spread',
       defineNumber('Δ°F', differenceRange, 1, { formula, hint: 'Inner minus outer' }),
+      `${POSITION_LABELS[corner]} spread`,
     );
   });
   const balance = defineNumber('Δ°F', differenceRange, 1, {

@@ -11,7 +11,7 @@ interface SectionPanelProps {
   template: ClassTemplate;
   section: FieldSection;
   visibleKeys: readonly string[];
-  renderCell: (field: TemplateField) => ReactNode;
+  renderCell: (field: TemplateField, isNarrow: boolean) => ReactNode;
 }
 
 function splitIntoRows(fields: TemplateField[], columnCount: number): TemplateField[][] {
@@ -43,7 +43,7 @@ export function SectionPanel({ template, section, visibleKeys, renderCell }: Sec
       <View key={row[0]?.key} style={styles.row}>
         {row.map((field) => (
           <View key={field.key} style={styles.slot}>
-            {isVisible(field) ? renderCell(field) : <View style={styles.hiddenCell} />}
+            {isVisible(field) ? renderCell(field, row.length > 2) : <View style={styles.hiddenCell} />}
           </View>
         ))}
       </View>

@@ -12,11 +12,12 @@ import { ValueCell } from './ValueCell';
 interface SheetCellProps {
   editor: SheetEditorHandle;
   field: TemplateField;
+  isNarrow: boolean;
   /** Attached while this cell is selected. */
   selectedCellRef: Ref<View>;
 }
 
-export const SheetCell = memo(function SheetCell({ editor, field, selectedCellRef }: SheetCellProps) {
+export const SheetCell = memo(function SheetCell({ editor, field, isNarrow, selectedCellRef }: SheetCellProps) {
   const { value, baselineValue, isSelected, errorMessage, preferences } = useSheetState(editor, (state) => ({
     value: resolveValue(state.template, field, state.values),
     baselineValue: resolveValue(state.template, field, state.baselineValues),
@@ -35,6 +36,7 @@ export const SheetCell = memo(function SheetCell({ editor, field, selectedCellRe
         value={value}
         preferences={preferences}
         changeMark={formatChangeMark(field, baselineValue, value, preferences)}
+        isNarrow={isNarrow}
         isSelected={isSelected}
         isInvalid={errorMessage !== undefined}
         onPress={handlePress}

@@ -55,8 +55,8 @@ export const SheetSections = memo(function SheetSections({ editor, selectedCellR
     );
   }
 
-  const renderCell = (field: TemplateField) => (
-    <SheetCell editor={editor} field={field} selectedCellRef={selectedCellRef} />
+  const renderCell = (field: TemplateField, isNarrow: boolean) => (
+    <SheetCell editor={editor} field={field} isNarrow={isNarrow} selectedCellRef={selectedCellRef} />
   );
   const renderSection = (section: FieldSection) => (
     <SectionPanel

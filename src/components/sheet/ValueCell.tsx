@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 const MAX_SHORT_LABEL_LENGTH = 6;
+const MAX_LARGE_NUMBER_LENGTH = 6;
 
 interface ValueCellProps {
   field: TemplateField;
@@ -18,13 +19,24 @@ interface ValueCellProps {
   preferences: UnitPreferences;
   /** For example "was 9.5". It outlines the cell. */
   changeMark?: string;
+  /** One of three cells in a row. */
+  isNarrow?: boolean;
   isSelected?: boolean;
   isInvalid?: boolean;
   onPress?: () => void;
 }
 
 /** A label over a value. A calculated number has no well, which sets it apart from the measurements. */
-export function ValueCell({ field, value, preferences, changeMark, isSelected, isInvalid, onPress }: ValueCellProps) {
+export function ValueCell({
+  field,
+  value,
+  preferences,
+  changeMark,
+  isNarrow,
+  isSelected,
+  isInvalid,
+  onPress,
+}: ValueCellProps) {
   const styles = useStyles();
   const isCalculated = isCalculatedField(field);
   const parts = formatValueParts(field, value, preferences);
@@ -32,6 +44,7 @@ export function ValueCell({ field, value, preferences, changeMark, isSelected, i
   const label = [field.label, spokenValue, changeMark].filter(Boolean).join(', ');
   const style = [
     styles.cell,
+    isNarrow && styles.narrow,
     !isCalculated && styles.well,
     !isCalculated && changeMark !== undefined && styles.changed,
     isSelected && styles.selected,
@@ -41,6 +54,7 @@ export function ValueCell({ field, value, preferences, changeMark, isSelected, i
   const unit = value === undefined ? getUnitSymbol(field, preferences) : parts.unit;
   const isDegrees = unit === '°' && value !== undefined;
   const isNumber = typeof value === 'number';
+  const numberVariant = isNarrow || parts.text.length > MAX_LARGE_NUMBER_LENGTH ? 'smallNumber' : 'number';
   const mark = changeMark !== undefined && (
     <AppText variant="label" color="accentText" numberOfLines={2} style={[styles.text, styles.changeMark]}>
       {changeMark}
@@ -59,9 +73,9 @@ export function ValueCell({ field, value, preferences, changeMark, isSelected, i
       </View>
       <View style={[styles.line, isCalculated && styles.packedLine]}>
         <AppText
-          variant={isNumber ? 'number' : 'bodyStrong'}
+          variant={isNumber ? numberVariant : 'bodyStrong'}
           color={value === undefined ? 'muted' : 'text'}
-          style={[styles.text, !isNumber && styles.textValue]}
+          style={[styles.text, isNumber ? styles.numberValue : styles.textValue]}
         >
           {isDegrees ? joinValueParts(parts) : parts.text}
           {unit !== '' && !isDegrees && (
@@ -97,6 +111,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  narrow: { paddingLeft: space.sm - 2, paddingRight: 0 },
   well: { backgroundColor: palette.well },
   changed: { borderColor: palette.accent },
   selected: { borderColor: palette.text },
@@ -111,6 +126,7 @@ const useStyles = createThemedStyles((palette) => ({
   packedLine: { justifyContent: 'flex-start', columnGap: space.sm },
   text: { flexShrink: 1 },
   changeMark: { textTransform: 'none', letterSpacing: 0 },
+  numberValue: { lineHeight: 28 },
   textValue: { paddingTop: space.xs, paddingBottom: space.xs - 1 },
   unit: { letterSpacing: 0, fontVariant: ['proportional-nums'] },
 }));

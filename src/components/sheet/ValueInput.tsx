@@ -66,7 +66,7 @@ export function ValueInput({ editor, field, hasFullKeyboard }: ValueInputProps) 
     <Column gap="none" fills>
       <AppText variant="label" aria-hidden style={styles.label}>
         {field.label}
-        {unitSymbol !== '' && <AppText variant="label" style={styles.unit}>{` · ${unitSymbol}`}</AppText>}
+        {unitSymbol !== '' && <AppText variant="label" style={styles.unit}>{`\u00A0·\u00A0${unitSymbol}`}</AppText>}
       </AppText>
       <TextInput
         ref={inputRef}

@@ -1,5 +1,6 @@
-import { defineRequiredText, MAX_NAME_LENGTH } from '@crossweight/core/records/fields';
+import { defineRequiredText } from '@crossweight/core/records/fields';
 import { setupSchema } from '@crossweight/core/records/setup';
+import { truncateName } from '@crossweight/core/records/truncateName';
 import { applyPatch } from '@crossweight/core/setups/patch';
 import { useTranslation } from 'react-i18next';
 import { deleteDraft } from '../../db/drafts';
@@ -72,10 +73,7 @@ export function useBaseSetupForm({ vehicle, setup, baseSetupCount }: SetupEditor
     if (!patch) return null;
     const content = getContent();
     const isRenamed = ![storedDetails.name, ''].includes(content.name.trim());
-    const name = (isRenamed ? content.name.trim() : t('editor.copyName', { name: storedDetails.name })).slice(
-      0,
-      MAX_NAME_LENGTH,
-    );
+    const name = truncateName(isRenamed ? content.name.trim() : t('editor.copyName', { name: storedDetails.name }));
     const copyId = await database.runTransaction((transaction) =>
       createBaseSetup(transaction, { ...identity, ...content, name }),
     );

@@ -3,7 +3,7 @@ import type { Vehicle } from '@crossweight/core/records/vehicle';
 import { applyPatch, type SetupPatch } from '@crossweight/core/setups/patch';
 import type { Reader, Transaction } from '../database';
 import { getRecord, listRecords } from '../records';
-import { RecordNotFoundError } from '../recordWrites';
+import { requireFound } from '../requireFound';
 
 type NewBaseSetup = Pick<Setup, 'vehicleId' | 'name' | 'values' | 'templateVersion'> & Partial<Pick<Setup, 'note'>>;
 
@@ -41,8 +41,7 @@ export async function updateSetup(
   details: Partial<Pick<Setup, 'name' | 'note'>> = {},
 ): Promise<void> {
   if (Object.keys({ ...patch, ...details }).length === 0) return;
-  const setup = await getRecord(transaction, 'setup', setupId);
-  if (!setup) throw new RecordNotFoundError(`Setup ${setupId} does not exist.`);
+  const setup = requireFound(await getRecord(transaction, 'setup', setupId), 'setup', setupId);
   await transaction.patchRecord('setup', setupId, {
     ...details,
     values: applyPatch(setup.values, patch),
