@@ -22,7 +22,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSync } from '../../hooks/useSync';
 import type { ScreenProps } from '../../navigation/types';
 import { showSnackbar } from '../../stores/snackbarStore';
-import { space } from '../../theme/tokens';
 
 export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>) {
   const { t } = useTranslation('schedule');
