@@ -55,3 +55,9 @@ export function mergeBoxes(boxes: readonly Box[]): Box {
     bottom: Math.max(...boxes.map((box) => box.bottom)),
   };
 }
+
+/** True if the boxes share more than half of the smaller one's height. */
+export function isOnSameLine(first: Box, second: Box): boolean {
+  const sharedHeight = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
+  return sharedHeight > Math.min(getHeight(first), getHeight(second)) / 2;
+}

@@ -56,7 +56,10 @@ export function findColumns(body: readonly Line[], header: Line = []): Column[] 
 
 /** Splits words that span columns at their spaces, and joins words that share a column. */
 export function assignColumns(words: readonly Word[], columns: readonly Column[]): WordRow {
-  const parts = words.flatMap((word) => (countOverlaps(word, columns) > 1 ? splitWord(word, / /) : [word]));
+  const isInOneColumn = (word: Word) => countOverlaps(word, columns) <= 1;
+  const parts = words
+    .flatMap((word) => (isInOneColumn(word) ? word : (word.parts ?? word)))
+    .flatMap((word) => (isInOneColumn(word) ? word : splitWord(word, / /)));
   const columnIndexes = parts.map((part) => findColumnIndex(part, columns));
   return columns.map((_, columnIndex) => {
     const cellWords = parts.filter((_part, index) => columnIndexes[index] === columnIndex);

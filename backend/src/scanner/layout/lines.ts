@@ -1,4 +1,5 @@
 import { calculateMedian } from '@crossweight/core/laps/statistics';
+import { listSteps } from '@crossweight/core/timing/sequences';
 import { getCenterY, getHeight } from './box';
 import { hasTime, joinWords, splitWord, type Line, type Word } from './words';
 
@@ -15,6 +16,10 @@ export function getLineY(line: Line): number {
 
 export function getLineHeight(line: Line): number {
   return calculateMedian(line.map(getHeight));
+}
+
+export function measureRowPitch(lines: readonly Line[]): number {
+  return calculateMedian(listSteps(lines.map(getLineY)));
 }
 
 function measureGap(left: Word, right: Word): number {
@@ -45,12 +50,16 @@ function isSplitPhrase(left: Word, right: Word): boolean {
   return /[\p{L}-],?$/u.test(left.text) && !hasTime(left) && !hasTime(right) && measureGap(left, right) < MAX_WORD_GAP;
 }
 
+function joinPhrase(phrase: Word, word: Word): Word {
+  return { ...joinWords([phrase, word]), parts: [...(phrase.parts ?? [phrase]), word] };
+}
+
 function joinFragments(line: Line): Line {
   const joined: Line = [];
   for (const word of line) {
     const previous = joined.at(-1);
     if (previous && isSplitTime(previous, word)) joined.splice(-1, 1, joinWords([previous, word], ''));
-    else if (previous && isSplitPhrase(previous, word)) joined.splice(-1, 1, joinWords([previous, word]));
+    else if (previous && isSplitPhrase(previous, word)) joined.splice(-1, 1, joinPhrase(previous, word));
     else joined.push(word);
   }
   return joined;
@@ -65,6 +74,6 @@ export function groupLines(words: readonly Word[]): Line[] {
     else lines.push([word]);
   }
   return lines
-    .map((line) => joinFragments(line).flatMap((word) => splitWord(word, CELL_BOUNDARY)))
+    .map((line) => joinFragments(line.flatMap((word) => splitWord(word, CELL_BOUNDARY))))
     .sort((first, second) => getLineY(first) - getLineY(second));
 }

@@ -1,70 +1,16 @@
-import { calculateMedian } from '@crossweight/core/laps/statistics';
-import { getCenterX, getHeight } from './box';
-import { assignColumns, countOverlaps, findColumns, isOverlapping, type Column, type WordRow } from './columns';
-import { getLineHeight, getLineY } from './lines';
-import { hasDigit, hasTime, type Line, type Word } from './words';
+import { calculateShare } from '@crossweight/core/timing/sequences';
+import { splitBlocks, type Block } from './blocks';
+import { mergeCardLines } from './cards';
+import { assignColumns, countOverlaps, findColumns, type Column, type WordRow } from './columns';
+import { getLineHeight, getLineY, groupLines, measureRowPitch } from './lines';
+import { splitNumberedLines } from './numberedLists';
+import { hasTime, type Line, type Word } from './words';
 
 export interface Table {
   /** Titles, then the header if there is one. */
   leadingRows: WordRow[];
   bodyRows: WordRow[];
   columns: Column[];
-}
-
-interface Block {
-  leading: Line[];
-  body: Line[];
-}
-
-const MAX_HEIGHT_RATIO = 1.6;
-const COMPARED_LINE_COUNT = 4;
-
-function isAligned(first: Word, second: Word): boolean {
-  const [smaller, larger] = [
-    Math.min(getHeight(first), getHeight(second)),
-    Math.max(getHeight(first), getHeight(second)),
-  ];
-  const offsets = [first.left - second.left, first.right - second.right, getCenterX(first) - getCenterX(second)];
-  return (
-    isOverlapping(first, second) &&
-    larger / smaller < MAX_HEIGHT_RATIO &&
-    offsets.some((offset) => Math.abs(offset) < 1.2 * larger)
-  );
-}
-
-/** Most words of `line` must have a counterpart of the same size and alignment in the last lines of `body`. */
-function isContinuation(line: Line, body: readonly Line[]): boolean {
-  const recentLines = body.slice(-COMPARED_LINE_COUNT);
-  const alignedWords = line.filter((word) =>
-    recentLines.some(
-      (recent) =>
-        countOverlaps(word, recent) === 1 &&
-        recent.some((other) => isAligned(word, other) && countOverlaps(other, line) === 1),
-    ),
-  );
-  return alignedWords.length * 2 >= line.length + (body.length === 1 ? 1 : 0);
-}
-
-function isHeaderLike(line: Line): boolean {
-  return line.length > 1 && line.slice(0, 2).every((word) => !hasDigit(word) && word.confidence > 0.5);
-}
-
-/** A block is a run of aligned lines with times, and the lines without times above it. */
-function splitBlocks(lines: readonly Line[]): Block[] {
-  const blocks: Block[] = [];
-  let pending: Line[] = [];
-  for (const line of lines) {
-    const body = blocks.at(-1)?.body ?? [];
-    const isData = line.some(hasTime) || (pending.length === 0 && line.some(hasDigit) && !isHeaderLike(line));
-    if (isData && isContinuation(line, body) && !pending.some(isHeaderLike)) body.push(...pending, line);
-    else if (line.some(hasTime)) blocks.push({ leading: pending, body: [line] });
-    else {
-      pending.push(line);
-      continue;
-    }
-    pending = [];
-  }
-  return pending.length > 0 ? [...blocks, { leading: pending, body: [] }] : blocks;
 }
 
 /** Tells a header from a title. The headings of tightly packed columns can arrive as one phrase. */
@@ -76,17 +22,15 @@ function isHeader(line: Line, columns: readonly Column[]): boolean {
 
 /** Returns the header's lines: more than one where headings wrap. */
 function findHeaderLines({ leading, body }: Block, columns: readonly Column[]): Line[] {
-  const lastLine = leading.at(-1);
-  if (!lastLine || !isHeader(lastLine, columns)) return [];
-  const rowPitch = calculateMedian(body.slice(1).map((line, index) => getLineY(line) - getLineY(body[index] ?? line)));
-  const maxDistance = Math.min(rowPitch * 1.1, getLineHeight(lastLine) * 2.2);
-  const headerLines = [lastLine];
-  for (const line of leading.slice(-3, -1).reverse()) {
+  const headerLines = leading.slice(-1);
+  for (const line of leading.slice(0, -1).reverse()) {
+    const maxDistance = Math.min(measureRowPitch(body) * 1.1, getLineHeight(headerLines.flat()) * 2.2);
     const isAdjacent = getLineY(headerLines[0] ?? line) - getLineY(line) < maxDistance;
-    if (!isAdjacent || line.some((word) => countOverlaps(word, columns) !== 1)) break;
+    const headings = line.length > 1 ? line.flatMap((word) => word.parts ?? word) : line;
+    if (!isAdjacent || calculateShare(headings, (word) => countOverlaps(word, columns) === 1) <= 0.5) break;
     headerLines.unshift(line);
   }
-  return headerLines;
+  return isHeader(headerLines.flat(), columns) ? headerLines : [];
 }
 
 function buildTable(block: Block): Table {
@@ -105,6 +49,7 @@ function buildTable(block: Block): Table {
 }
 
 /** Splits the page into stacked tables, each with its own columns. */
-export function buildTables(lines: readonly Line[]): Table[] {
+export function buildTables(words: readonly Word[]): Table[] {
+  const lines = mergeCardLines(splitNumberedLines(groupLines(words)));
   return splitBlocks(lines).map(buildTable);
 }

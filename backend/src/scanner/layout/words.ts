@@ -5,6 +5,8 @@ import { getWidth, mergeBoxes, type Box } from './box';
 export interface Word extends Box, Recognition {
   /** Words stacked within one card get different layers, and columns never span layers. */
   layer?: number;
+  /** The words that a phrase was joined from. */
+  parts?: Word[];
 }
 
 /** Words from left to right. */
@@ -36,6 +38,7 @@ export function splitWord(word: Word, separator: RegExp): Word[] {
     endIndex = startIndex + text.length;
     return {
       ...word,
+      parts: undefined,
       text,
       left: word.left + startIndex * characterWidth,
       right: word.left + endIndex * characterWidth,

@@ -6,12 +6,13 @@ export interface Alphabet {
 
 export interface Recognition {
   text: string;
-  /** The lowest probability among the letters and digits, from 0 to 1. */
+  /** The lowest probability among the digits, or among the letters if there is no digit. */
   confidence: number;
 }
 
+/** The model tends to drop spaces and small separators, so these are favored over the blank. */
+const SEPARATOR_WEIGHTS: Record<string, number> = { ' ': 6, ':': 3, '.': 3 };
 const SUPPORTED_CHARACTER = /^[\p{Script=Latin}\x20-\x7e]?$/u;
-const ALPHANUMERIC_CHARACTER = /[\p{L}\d]/u;
 const ASCII_PUNCTUATION: Record<string, string> = {
   '。': '.',
   '·': '.',
@@ -39,12 +40,17 @@ export function createAlphabet(dictionary: readonly string[]): Alphabet {
   return { classCount: symbols.length, classesByCharacter };
 }
 
-function findBestCharacter(probabilities: Float32Array, offset: number, alphabet: Alphabet) {
+function findBestCharacter(probabilities: Float32Array, offset: number, { classesByCharacter }: Alphabet) {
   let best = { character: '', probability: 0 };
-  for (const [character, classIndexes] of alphabet.classesByCharacter) {
+  function considerCharacter(character: string, weight: number) {
     let probability = 0;
-    for (const classIndex of classIndexes) probability += probabilities[offset + classIndex] ?? 0;
+    for (const index of classesByCharacter.get(character) ?? [])
+      probability += weight * (probabilities[offset + index] ?? 0);
     if (probability > best.probability) best = { character, probability };
+  }
+  for (const character of classesByCharacter.keys()) considerCharacter(character, 1);
+  if (best.character === '') {
+    for (const [separator, weight] of Object.entries(SEPARATOR_WEIGHTS)) considerCharacter(separator, weight);
   }
   return best;
 }
@@ -58,7 +64,8 @@ export function decodeText(probabilities: Float32Array, alphabet: Alphabet): Rec
     if (lastRun?.character === best.character) lastRun.probability = Math.max(lastRun.probability, best.probability);
     else runs.push(best);
   }
-  const scores = runs.filter((run) => ALPHANUMERIC_CHARACTER.test(run.character)).map((run) => run.probability);
   const text = runs.map((run) => run.character).join('');
+  const scoredPattern = /\d/.test(text) ? /\d/ : /\p{L}/u;
+  const scores = runs.filter((run) => scoredPattern.test(run.character)).map((run) => run.probability);
   return { text: text.replace(/ +/g, ' ').trim(), confidence: scores.length > 0 ? Math.min(...scores) : 0 };
 }

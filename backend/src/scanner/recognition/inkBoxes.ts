@@ -1,6 +1,15 @@
 import type { GrayImage } from '../image/grayImage';
 import { cropPage, type Page } from '../image/page';
-import { getHeight, getWidth, type Box } from '../layout/box';
+import {
+  getCenterX,
+  getHeight,
+  getWidth,
+  isOnSameLine,
+  measureOverlap,
+  mergeBoxes,
+  padBox,
+  type Box,
+} from '../layout/box';
 
 /** A half-open range of pixel indexes. */
 interface Run {
@@ -14,6 +23,7 @@ const MAX_PROFILE_WIDTH = 2000;
 const MIN_CONTRAST = 14;
 /** In text heights: more than any gap inside a time, less than a monospace space. */
 const MIN_CELL_GAP = 0.85;
+const MAX_GLYPH_GAP = 0.3;
 
 /** Finds where `profile` exceeds `threshold`, bridging gaps shorter than `minGap`. */
 function findRuns(profile: readonly number[], threshold: number, minGap: number): Run[] {
@@ -73,4 +83,31 @@ export function findInkBoxes(page: Page, box: Box): Box[] {
     top: box.top + (getHeight(box) * rows.start) / PROFILE_HEIGHT,
     bottom: box.top + (getHeight(box) * rows.end) / PROFILE_HEIGHT,
   }));
+}
+
+/** Pads a detected box, but only halfway to its neighbors, whose ink would otherwise be read twice. */
+function createSearchBox(box: Box, boxes: readonly Box[]): Box {
+  const searchBox = padBox(box, getHeight(box) * 0.25, getHeight(box) * 0.1);
+  for (const other of boxes.filter((candidate) => isOnSameLine(box, candidate))) {
+    if (other.right < getCenterX(box)) searchBox.left = Math.max(searchBox.left, (other.right + box.left) / 2);
+    if (other.left > getCenterX(box)) searchBox.right = Math.min(searchBox.right, (other.left + box.right) / 2);
+  }
+  return searchBox;
+}
+
+function isTouching(first: Box, second: Box): boolean {
+  return (
+    isOnSameLine(first, second) &&
+    -measureOverlap(first, second) < MAX_GLYPH_GAP * Math.min(getHeight(first), getHeight(second))
+  );
+}
+
+/** Turns the detector's loose boxes, which may hold two cells or half of one, into one tight box per word. */
+export function tightenBoxes(page: Page, boxes: readonly Box[]): Box[] {
+  let tightBoxes: Box[] = [];
+  for (const inkBox of boxes.flatMap((box) => findInkBoxes(page, createSearchBox(box, boxes)))) {
+    const touching = tightBoxes.filter((other) => isTouching(inkBox, other));
+    tightBoxes = [...tightBoxes.filter((other) => !touching.includes(other)), mergeBoxes([inkBox, ...touching])];
+  }
+  return tightBoxes;
 }

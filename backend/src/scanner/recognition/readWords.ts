@@ -2,9 +2,9 @@ import { calculateMedian } from '@crossweight/core/laps/statistics';
 import type { GrayImage } from '../image/grayImage';
 import { composeTransforms, createScaling } from '../image/homography';
 import type { Page } from '../image/page';
-import { getHeight, getWidth, padBox, type Box } from '../layout/box';
+import { getHeight, getWidth, type Box } from '../layout/box';
 import type { Word } from '../layout/words';
-import { findInkBoxes } from './inkBoxes';
+import { tightenBoxes } from './inkBoxes';
 import { locateText } from './locateText';
 import type { Models } from './models';
 import { recognizeBoxes } from './recognizeText';
@@ -37,10 +37,7 @@ async function orientPage(page: Page, boxes: Box[], models: Models): Promise<{ p
 
 export async function readWords(image: GrayImage, models: Models): Promise<{ page: Page; words: Word[] }> {
   const located = await locateText(image, models);
-  const inkBoxes = located.boxes.flatMap((box) =>
-    findInkBoxes(located.page, padBox(box, getHeight(box) * 0.15, getHeight(box) * 0.1)),
-  );
-  const { page, boxes } = await orientPage(located.page, inkBoxes, models);
+  const { page, boxes } = await orientPage(located.page, tightenBoxes(located.page, located.boxes), models);
   const words = await recognizeBoxes(page, boxes, models);
   return { page, words: words.filter((word) => word.confidence > 0) };
 }

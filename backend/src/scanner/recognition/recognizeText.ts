@@ -9,9 +9,10 @@ export interface CropStyle {
   paddingX: number;
   paddingY: number;
   stretchX: number;
+  filters: ((crop: GrayImage) => GrayImage)[];
 }
 
-export const DEFAULT_CROP_STYLE: CropStyle = { paddingX: 0.35, paddingY: 0.3, stretchX: 1.15 };
+const DEFAULT_CROP_STYLE: CropStyle = { paddingX: 0.25, paddingY: 0.3, stretchX: 1, filters: [] };
 
 const INPUT_HEIGHT = 48;
 const MIN_INPUT_WIDTH = 48;
@@ -21,7 +22,8 @@ const BATCH_SIZE = 6;
 function cropText(page: Page, box: Box, style: CropStyle): GrayImage {
   const padded = padBox(box, getHeight(box) * style.paddingX, getHeight(box) * style.paddingY);
   const width = Math.ceil((getWidth(padded) / getHeight(padded)) * INPUT_HEIGHT * style.stretchX);
-  return cropPage(page, padded, { width: Math.min(width, MAX_INPUT_WIDTH), height: INPUT_HEIGHT });
+  const crop = cropPage(page, padded, { width: Math.min(width, MAX_INPUT_WIDTH), height: INPUT_HEIGHT });
+  return style.filters.reduce((image, applyFilter) => applyFilter(image), crop);
 }
 
 /** The model was trained with mid-gray padding on the right. */

@@ -5,7 +5,8 @@ import { calculateMedian } from '@crossweight/core/laps/statistics';
 export interface TimeFormat {
   fractionLength: number;
   decimalSeparator: string;
-  minuteSeparator: string;
+  /** Absent if no time in the column has minutes. */
+  minuteSeparator?: string;
   medianMs: number;
 }
 
@@ -17,7 +18,7 @@ export interface FormattedText {
 
 /** Captures a prefix (`Lap 3: `, `S1 `, `2/`, `(1) `, a sign), the time, and a suffix (` (P3)`, ` s`). */
 const CELL_PATTERN =
-  /^(\p{L}+ ?\d{1,3}(?:[:.)] ?| )|\d{1,3} ?\/ ?|[([]\d{1,2}[)\]] ?|[+-] ?)?([\dOoIlSB|][\dOoIlSB|:;.,'" ]*[\dOoIl])(\D.*)?$/u;
+  /^(\p{L}+ ?\d{1,3}(?:[:.)] ?| )|\d{1,3} ?[/-] ?|[([]\d{1,2}[)\]] ?|[+-] ?)?([\dOoIlSB|][\dOoIlSB|:;.,'" ]*[\dOoIl])(\D.*)?$/u;
 const DIGITS_BY_LOOKALIKE: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', '|': '1', S: '5', B: '8' };
 const MIN_FORMAT_SHARE = 0.6;
 /** A repair is rejected if it is this many times larger or smaller than the column's median. */
@@ -43,7 +44,7 @@ export function extractTimeMs(text: string): number | null {
   return groups.length > 1 ? parseDuration(compact) : null;
 }
 
-function findMode<Value>(values: readonly Value[]): Value | undefined {
+export function findMode<Value>(values: readonly Value[]): Value | undefined {
   const countValue = (value: Value) => values.filter((other) => other === value).length;
   return [...new Set(values)].sort((first, second) => countValue(second) - countValue(first))[0];
 }
@@ -58,13 +59,13 @@ export function inferTimeFormat(texts: readonly string[]): TimeFormat | null {
   return {
     fractionLength,
     decimalSeparator: findMode(regularTimes.map(({ separators }) => separators.at(-1))) ?? '.',
-    minuteSeparator: findMode(regularTimes.flatMap(({ separators }) => separators.at(-2) ?? [])) ?? ':',
+    minuteSeparator: findMode(regularTimes.flatMap(({ separators }) => separators.at(-2) ?? [])),
     medianMs: calculateMedian(regularTimes.map(({ compact }) => parseDuration(compact) ?? 0)),
   };
 }
 
 function joinGroups(groups: readonly string[], format: TimeFormat): string {
-  return groups.slice(0, -1).join(format.minuteSeparator) + format.decimalSeparator + groups.at(-1);
+  return groups.slice(0, -1).join(format.minuteSeparator ?? ':') + format.decimalSeparator + groups.at(-1);
 }
 
 /** Splits digits from the right into the fraction, seconds, minutes and hours. */
@@ -82,7 +83,10 @@ export function applyTimeFormat(text: string, format: TimeFormat): FormattedText
   const { prefix, suffix, groups, hasLookalikes } = parseCell(text);
   const time = joinGroups(groups, format);
   const regrouped = joinGroups(regroupDigits(groups.join(''), format), format);
-  if (measureMedianRatio(regrouped, format) < Math.min(measureMedianRatio(time, format), MAX_MEDIAN_RATIO)) {
+  // In a column that writes minutes, 159.35 is 1:59.35 without its colon.
+  const isColonMissing = format.minuteSeparator !== undefined && /^\d{3,}\D\d+$/.test(time);
+  const unrepairedRatio = isColonMissing ? Infinity : measureMedianRatio(time, format);
+  if (measureMedianRatio(regrouped, format) < Math.min(unrepairedRatio, MAX_MEDIAN_RATIO)) {
     return { text: prefix + regrouped + suffix, status: 'repaired' };
   }
   const hasPaddedSeconds = groups.slice(1, -1).every((group) => group.length === 2);
