@@ -3,7 +3,7 @@ import { buildAppLink, buildShareLink, extractShareCode } from './shareLink';
 
 const CODE = '7KQ4M9XD';
 
-test.each(['0O', '1IL', '2Z', '5S', '8B', 'UV'])('the alphabet has at most one character of %s', (lookAlikes) => {
+test.each(['0O', '1IL', '2Z', '5S', '6G', '8B', 'UV'])('the alphabet has at most one character of %s', (lookAlikes) => {
   expect([...lookAlikes].filter((character) => SHARE_CODE_ALPHABET.includes(character)).length).toBeLessThan(2);
 });
 

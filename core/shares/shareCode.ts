@@ -1,5 +1,5 @@
-/** No 0, O, 1, I or L, and one of each pair 2/Z, 5/S, 8/B and U/V. */
-export const SHARE_CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTVWXY';
+/** No 0, O, 1, I or L, and one of each pair 2/Z, 5/S, 6/G, 8/B and U/V. */
+export const SHARE_CODE_ALPHABET = '23456789ACDEFHJKMNPQRTVWXY';
 export const SHARE_CODE_LENGTH = 8;
 
 const SEPARATORS = /[\s\u2010-\u2015\u2212-]/g;

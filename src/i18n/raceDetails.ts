@@ -1,12 +1,14 @@
 import { formatDate } from '@crossweight/core/dates/calendarDates';
 import type { WeekendSummary } from '@crossweight/core/insights/weekendSummary';
 import { formatLapTime } from '@crossweight/core/laps/formatLapTime';
+import type { CornerPhase, Feedback } from '@crossweight/core/records/feedback';
 import type { Session } from '@crossweight/core/records/session';
 import type { ClassTemplate } from '@crossweight/core/templates/types';
 import { getTrackStateLabel } from '@crossweight/core/templates/vocabulary';
 import type { UnitPreferences } from '@crossweight/core/units/preferences';
 import { formatTemperature } from '@crossweight/core/units/temperature';
 import type { TrackBookEntry } from '../db/tracks/trackList';
+import { describeHandling } from './feedbackSummary';
 import { i18n } from './i18n';
 import { joinDetails } from './joinDetails';
 
@@ -39,6 +41,14 @@ export function describeConditions(
     session.airTempC !== null && formatTemperature(session.airTempC, preferences),
     session.conditions,
   );
+}
+
+/** `describeHandling` without the "good" chips, for lists of many sessions. */
+export function describeComplaints(template: ClassTemplate, feedback: Feedback | null): string {
+  if (!feedback || describeHandling(template, feedback) === '') return '';
+  const listComplaints = (phase: CornerPhase) => feedback[phase].filter((chipId) => chipId !== 'good');
+  const complaints = { entry: listComplaints('entry'), middle: listComplaints('middle'), exit: listComplaints('exit') };
+  return describeHandling(template, { ...feedback, ...complaints }) || i18n.t('insights:noComplaints');
 }
 
 /** The best lap and the finish. */

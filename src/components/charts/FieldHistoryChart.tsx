@@ -102,6 +102,6 @@ export function FieldHistoryChart({ field, entries, today }: FieldHistoryChartPr
 
 const styles = StyleSheet.create({
   chart: { alignItems: 'flex-start' },
-  axis: { width: '26%', maxWidth: 96, height: CHART_HEIGHT },
+  axis: { width: 64, height: CHART_HEIGHT },
   tickLabel: { position: 'absolute', left: 0, right: 0 },
 });

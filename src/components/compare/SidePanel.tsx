@@ -27,11 +27,11 @@ export function SidePanel({ side, otherSide, onPick }: SidePanelProps) {
   const bestLap = formatBestLap(side?.run?.bestLapMs);
   return (
     <Panel onPress={onPick} accessibilityHint={onPick && t('compare.pick')} style={styles.panel}>
-      <Row gap="xs">
+      <Row gap="none">
         <AppText variant="heading" color={side ? 'text' : 'accentText'} numberOfLines={2} style={styles.name}>
           {side?.name ?? t('compare.pick')}
         </AppText>
-        {onPick && <Icon name="chevron-down" size={18} />}
+        {onPick && <Icon name="chevron-down" size={16} />}
       </Row>
       <AppText variant="caption" color="muted" style={styles.details}>
         {side?.details ?? t('compare.pickHint')}
@@ -46,7 +46,7 @@ export function SidePanel({ side, otherSide, onPick }: SidePanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, alignSelf: 'stretch', gap: 0, paddingRight: space.md },
+  panel: { flex: 1, alignSelf: 'stretch', gap: 0, paddingRight: space.md, paddingVertical: space.md },
   name: { flex: 1 },
   details: { flexGrow: 1 },
 });

@@ -8,9 +8,8 @@ import { StyleSheet } from 'react-native';
 import type { HistoryEntry } from '../../db/insights/fieldHistory';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUnitPreferences } from '../../hooks/useUnitPreferences';
-import { describeHandling } from '../../i18n/feedbackSummary';
 import { joinDetails } from '../../i18n/joinDetails';
-import { describeConditions, formatBestLap } from '../../i18n/raceDetails';
+import { describeComplaints, describeConditions, formatBestLap } from '../../i18n/raceDetails';
 import { space } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
@@ -33,7 +32,7 @@ export function HistoryRow({ entry, template, field, today }: HistoryRowProps) {
   const outcome = joinDetails(
     describeConditions(template, session, preferences),
     formatBestLap(entry.bestLapMs),
-    describeHandling(template, feedback),
+    describeComplaints(template, feedback),
   );
   return (
     <Panel style={styles.panel} onPress={() => navigation.navigate('Session', { sessionId: session.id })}>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createThemedStyles } from '../../theme/themedStyles';
@@ -10,12 +11,18 @@ import { GapBadge } from '../timing/GapBadge';
 import type { ReviewStep } from './reviewContent';
 
 export function ReviewTimeline({ steps }: { steps: ReviewStep[] }) {
+  const { t } = useTranslation('insights');
   const styles = useStyles();
   return (
     <Panel style={styles.panel}>
       {steps.map((step, index) => (
         <TimelineStep key={step.sessionId} step={step} isLast={index === steps.length - 1} />
       ))}
+      {steps.some(({ gap }) => gap?.verdict === 'trackChanged') && (
+        <AppText variant="caption" color="muted" style={styles.legend}>
+          {t('review.gapLegend')}
+        </AppText>
+      )}
     </Panel>
   );
 }
@@ -36,14 +43,16 @@ function TimelineStep({ step, isLast }: { step: ReviewStep; isLast: boolean }) {
           {!isLast && <View style={styles.line} />}
         </Column>
         <Column gap="none" fills style={styles.body}>
-          <Row>
+          <Row gap="xs" wraps>
             <AppText variant="heading" style={styles.name}>
               {step.name}
             </AppText>
-            {step.gap && <GapBadge gap={step.gap} />}
-            <AppText variant="smallNumber" color={step.isFastest ? 'best' : 'text'}>
-              {step.bestLap}
-            </AppText>
+            <Row>
+              {step.gap && <GapBadge gap={step.gap} />}
+              <AppText variant="smallNumber" color={step.isFastest ? 'best' : 'text'}>
+                {step.bestLap}
+              </AppText>
+            </Row>
           </Row>
           <DetailLine text={step.origin} color="muted" />
           {step.changes.map(({ description, note }) => (
@@ -53,6 +62,7 @@ function TimelineStep({ step, isLast }: { step: ReviewStep; isLast: boolean }) {
             </AppText>
           ))}
           <DetailLine text={step.outcome} color="muted" />
+          <DetailLine text={step.ratings} color="muted" />
           <DetailLine text={step.comment} color="text" />
         </Column>
       </Touchable>
@@ -78,5 +88,6 @@ const useStyles = createThemedStyles((palette) => ({
   fastestDot: { backgroundColor: palette.best },
   line: { flex: 1, width: 2, backgroundColor: palette.line },
   body: { gap: 2, paddingBottom: space.md },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  legend: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: palette.line },
 }));

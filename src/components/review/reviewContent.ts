@@ -8,10 +8,10 @@ import type { UnitPreferences } from '@crossweight/core/units/preferences';
 import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
 import type { TimelineEntry } from '@crossweight/core/weekends/timeline';
 import type { SessionTimeline } from '../../db/sessions/sessionTimeline';
-import { describeHandling } from '../../i18n/feedbackSummary';
 import { i18n } from '../../i18n/i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 import {
+  describeComplaints,
   describeConditions,
   describeWeekendSummary,
   formatBestLap,
@@ -30,8 +30,9 @@ export interface ReviewStep {
   /** The base setup, and how many values were first recorded. */
   origin: string;
   changes: { description: string; note: string }[];
-  /** Conditions, handling, ratings and position. */
+  /** Conditions, handling and position. */
   outcome: string;
+  ratings: string;
   comment: string;
 }
 
@@ -42,13 +43,14 @@ export interface ReviewContent {
   notes: { label: string; text: string }[];
 }
 
-/** The ratings that differ from those of the previous session: "exit rating 2 → 4". */
-function describeRatings(feedback: Feedback | null, previousFeedback?: Feedback | null): string[] {
-  return CORNER_PHASES.flatMap((phase) => {
+/** The ratings that differ from those of the previous session: "Rated entry 3 → 4, exit 2 → 4". */
+function describeRatings(feedback: Feedback | null, previousFeedback?: Feedback | null): string {
+  const ratings = CORNER_PHASES.flatMap((phase) => {
     const [from, to] = [previousFeedback?.[`${phase}Rating`], feedback?.[`${phase}Rating`]];
     if (!to || to === from) return [];
     return i18n.t(`insights:review.rating.${phase}`, { rating: from ? `${from} → ${to}` : to });
   });
+  return ratings.length === 0 ? '' : i18n.t('insights:review.rated', { ratings: ratings.join(', ') });
 }
 
 function calculateGap(entry: TimelineEntry, earlierEntries: TimelineEntry[]): SessionGap | null {
@@ -92,10 +94,10 @@ export function buildReviewContent(
       })),
       outcome: joinDetails(
         describeConditions(template, session, preferences),
-        describeHandling(template, feedback),
-        ...describeRatings(feedback, entries[index - 1]?.feedback),
+        describeComplaints(template, feedback),
         formatPosition(session.finishPosition),
       ),
+      ratings: describeRatings(feedback, entries[index - 1]?.feedback),
       comment: joinDetails(feedback?.text, entry.setup?.note),
     };
   }

@@ -26,7 +26,7 @@ const STYLES = `
   .slower { color: ${palettes.light.negative}; }
 `;
 
-function renderStep({ dayHeading, name, gap, bestLap, origin, changes, outcome, comment }: ReviewStep): Html {
+function renderStep({ dayHeading, name, gap, bestLap, origin, changes, outcome, ratings, comment }: ReviewStep): Html {
   const gapText =
     gap &&
     joinDetails(formatLapGap(gap.gapMs), gap.verdict === 'trackChanged' && i18n.t('insights:review.trackChanged'));
@@ -40,7 +40,7 @@ function renderStep({ dayHeading, name, gap, bestLap, origin, changes, outcome, 
       </header>
       <p class="muted">${origin}</p>
       ${changes.map(({ description, note }) => html`<p><b>${description}</b> ${note}</p>`)}
-      <p class="muted">${outcome}</p>
+      <p class="muted">${joinDetails(outcome, ratings)}</p>
       <p>${comment}</p>
     </section>
   `;

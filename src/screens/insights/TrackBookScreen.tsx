@@ -51,7 +51,6 @@ function TrackList({ entries, today }: { entries: TrackBookEntry[]; today: strin
         renderItem={({ item: entry }) => (
           <RowGroup>
             <ListRow
-              icon="location-outline"
               title={entry.track}
               subtitle={describeTrackEntry(entry, today)}
               onPress={() => navigation.navigate('TrackDetail', { track: entry.track, vehicleId: entry.vehicleId })}

@@ -19,8 +19,8 @@ import { useShareActions } from '../../hooks/useShareActions';
 import type { ScreenProps } from '../../navigation/types';
 
 /** The sharer's view of one share. The code is shown even if the pull that brings its record has failed. */
-export function ShareCodeScreen({ route }: ScreenProps<'ShareCode'>) {
-  const { t } = useTranslation('sharing');
+export function ShareCodeScreen({ route, navigation }: ScreenProps<'ShareCode'>) {
+  const { t } = useTranslation(['sharing', 'common']);
   const { code } = route.params;
   const link = buildShareLink(useServices().serverUrl, code);
   const { revokeShare, isPending } = useShareActions();
@@ -54,18 +54,19 @@ export function ShareCodeScreen({ route }: ScreenProps<'ShareCode'>) {
           <Row>
             <PillButton
               variant="outline"
-              fillsRow={!hasShareSheet()}
               label={t('revoke.action')}
               isLoading={isPending}
               onPress={() => revokeShare(code)}
             />
-            {hasShareSheet() && (
+            {hasShareSheet() ? (
               <PillButton
                 fillsRow
                 icon="share-outline"
                 label={t('code.send')}
                 onPress={() => openShareSheet(t('code.message', { link, code: formatShareCode(code) }))}
               />
+            ) : (
+              <PillButton fillsRow label={t('common:actions.done')} onPress={navigation.goBack} />
             )}
           </Row>
         </ActionBar>

@@ -14,6 +14,7 @@ import { SnapshotRequestView } from '../../components/sharing/SnapshotRequestVie
 import type { SnapshotCopy } from '../../db/shares/copySnapshot';
 import { useSharedSnapshot } from '../../hooks/useSharedSnapshot';
 import { joinDetails } from '../../i18n/joinDetails';
+import { returnToVehicle } from '../../navigation/returnToTabs';
 import type { ScreenProps } from '../../navigation/types';
 import { showSnackbar } from '../../stores/snackbarStore';
 
@@ -27,10 +28,7 @@ export function SharedSetupScreen({ route, navigation }: ScreenProps<'SharedSetu
   function showCopy({ vehicleId, vehicleName }: SnapshotCopy) {
     setIsCopying(false);
     showSnackbar(t('copy.done', { vehicleName }));
-    navigation.popTo('Tabs', {
-      screen: 'GarageTab',
-      params: { screen: 'VehicleDetail', params: { vehicleId }, initial: false },
-    });
+    returnToVehicle(navigation, vehicleId);
   }
 
   return (
@@ -41,7 +39,7 @@ export function SharedSetupScreen({ route, navigation }: ScreenProps<'SharedSetu
       <SnapshotRequestView request={request}>
         {(snapshot) => (
           <>
-            <ScrollContent>
+            <ScrollContent tabIndex={0}>
               <OpenInAppNotice code={code} />
               <SnapshotContents {...snapshot} />
             </ScrollContent>
