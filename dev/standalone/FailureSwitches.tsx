@@ -36,5 +36,5 @@ export function FailureSwitches() {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', top: '42%', right: -8, backgroundColor: palettes.light.bestTint },
+  button: { position: 'absolute', top: '42%', right: 0, backgroundColor: palettes.light.bestTint },
 });
