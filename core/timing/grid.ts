@@ -10,7 +10,10 @@ export interface Cell {
 
 export type Row = readonly Cell[];
 
-/** Rows from top to bottom. Rows may differ in length; cells of one table column share an index. */
+/**
+ * Rows from top to bottom. Rows may differ in length; cells of one table column share an index.
+ * A row without any cell separates tables that stand apart in a photo.
+ */
 export type Grid = readonly Row[];
 
 /** Returns `''` for a missing row or cell, including `columnIndex` -1. */

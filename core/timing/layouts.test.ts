@@ -19,6 +19,18 @@ describe('one competitor', () => {
     ['one time a line under a name', ['Ana Diaz', '48.320', '46.915', '46.702', '46.788']],
     ['one time a line under "Laps"', ['Laps', '48.320', '46.915', '46.702', '46.788']],
     ['full-width digits', ['４８．３２０', '46.915', '46.702', '46.788']],
+    ['numbers under the title "Lap times"', ['Lap times', '1)\t48.320', '2)\t46.915', '3)\t46.702', '4)\t46.788']],
+    ['single-spaced headings', ['Lap Time Speed', '1 48.320 61.2', '2 46.915 63.0', '3 46.702 63.3', '4 46.788 63.2']],
+    [
+      'numbered times across, above a board',
+      [
+        '01-48.320 02-46.915 03-46.702',
+        '04-46.788',
+        'Pos  Racer  Lap  Best Lap',
+        '1  Ana  3  46.702',
+        '2  Bo  3  47.233',
+      ],
+    ],
     ['one line of times', ['48.320, 46.915, 46.702, 46.788']],
     ['a numbered list', ['1. 48.320', '2. 46.915', '3. 46.702', '4. 46.788']],
     ['labelled laps', ['Lap 1: 48.320 (P6)', 'Lap 2: 46.915 (P4)', 'Lap 3: 46.702 (P3)', 'Lap 4: 46.788 (P3)']],
@@ -151,7 +163,8 @@ describe('several competitors', () => {
     [
       'columns with positions',
       [
-        '#Laps\tAna Diaz\tBo Lund',
+        'Laptimes',
+        '#Nr.\tAna Diaz\tBo Lund',
         '0\t(0) 00.000\t(0) 00.000',
         '1\t(1) 48.320\t(2) 49.107',
         '2\t(1) 46.915\t(2) 47.560',

@@ -10,18 +10,21 @@ import { readLapRows } from './shapes/lapRows';
 import { readCommentLaps, readMarkerLaps } from './shapes/markers';
 import { readSampleLaps } from './shapes/sampleLog';
 import { readStandings } from './shapes/standings';
-import { expandNumberedTimes, foldSingleColumn, trimGrid } from './tables/reshapeGrid';
+import { expandNumberedTimes, foldSingleColumn, stackNumberedTimes, trimGrid } from './tables/reshapeGrid';
 import { splitTables, type Table } from './tables/splitTables';
 import { unwrapTable } from './tables/unwrapTable';
 
 interface TableReading extends TimingReading {
   hasHeader: boolean;
+  /** One row of values under headings such as "Last" and "Best". */
+  isTileRow: boolean;
 }
 
 const MAX_BOARD_LOOKUP_ROWS = 200;
 
 function readTable(table: Table): TableReading {
-  const empty = { runs: [], standings: [], timeColumns: [], hasHeader: table.header.length > 0 };
+  const isTileRow = table.rows.length === 1 && table.roles.includes('best') && !table.roles.includes('name');
+  const empty = { runs: [], standings: [], timeColumns: [], hasHeader: table.header.length > 0, isTileRow };
   const driverRows = readDriverRows(table);
   if (driverRows) return { ...empty, runs: driverRows };
   const standings = readStandings(table);
@@ -76,12 +79,12 @@ export function readRunsFromGrid(sourceGrid: Grid): TimingReading {
   const loggerLaps = readMarkerLaps(grid) ?? readCommentLaps(grid) ?? readSampleLaps(grid);
   if (loggerLaps) return { runs: validateRuns([{ label: '', laps: loggerLaps }]), standings: [], timeColumns: [] };
 
-  const allReadings = splitTables(expandNumberedTimes(foldSingleColumn(grid))).map(readTable);
+  const allReadings = splitTables(expandNumberedTimes(stackNumberedTimes(foldSingleColumn(grid)))).map(readTable);
   // A stray time in a title or a status bar is not a run when the grid holds a real table.
   const isSubstantial = (reading: TableReading) =>
     reading.standings.length > 0 || countLaps(reading) > (reading.hasHeader ? 1 : 2);
   const firstIndex = Math.max(0, allReadings.findIndex(isSubstantial));
-  const readings = allReadings.slice(firstIndex);
+  const readings = allReadings.slice(firstIndex).filter((reading, index) => index === 0 || !reading.isTileRow);
 
   const runs = validateRuns(collectRuns(readings));
   if (runs.length === 0) return { runs, standings: readings.flatMap((reading) => reading.standings), timeColumns: [] };

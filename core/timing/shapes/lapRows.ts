@@ -23,13 +23,26 @@ function assertTimesAreWhole({ header, rows }: Table, columnIndex: number): void
 
 function buildTimeColumn(table: Table, blocks: LapBlock[], lapColumn: number, candidate: TimeCandidate): TimeColumn {
   const { columnIndex, isDerived, times } = candidate;
+  const numberColumn = table.roles.indexOf('lap');
+  const hasUnreadNumbers = numberColumn !== columnIndex && table.rows.some((row) => row[numberColumn]?.doubt);
   const runs = blocks.map(({ label, entries }, blockIndex) => {
     const rawLaps = entries.map(({ row, lapNumber }, index) => {
       const previousDoubt = isDerived ? entries[index - 1]?.row[columnIndex]?.doubt : undefined;
       const doubt = row[columnIndex]?.doubt ?? previousDoubt ?? row[lapColumn]?.doubt;
       return { lapNumber, timeMs: times[blockIndex]?.[index] ?? null, doubt, text: getText(row, columnIndex) };
     });
-    return buildRun(label, lapColumn < 0 ? rawLaps.filter((lap) => lap.timeMs) : rawLaps);
+    const numberedCount = rawLaps.filter((lap) => lap.lapNumber !== null).length;
+    if (numberedCount > 1 || (numberedCount === 1 && rawLaps.length <= 2)) return buildRun(label, rawLaps);
+
+    // Where lap numbers exist but are unreadable, the list may run in either direction.
+    const orderDoubt = rawLaps.length > 1 && (lapColumn >= 0 || hasUnreadNumbers) ? 'lap_number' : undefined;
+    const timedLaps = rawLaps.filter(
+      (lap) => lap.timeMs || lap.doubt || (!isDerived && /[1-9].*[.,:]\d/.test(lap.text)),
+    );
+    return buildRun(
+      label,
+      timedLaps.map((lap, index) => ({ ...lap, lapNumber: index + 1, doubt: lap.doubt ?? orderDoubt })),
+    );
   });
   return { heading: getText(table.header, columnIndex), runs };
 }

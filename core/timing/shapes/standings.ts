@@ -58,6 +58,7 @@ function isRanked(table: Table, rows: Grid): boolean {
 function isResultsBoard(table: Table, rows: Grid, labelColumns: number[], hasBest: boolean): boolean {
   const hasLapHeading = table.roles.includes('lap');
   if (labelColumns.length > 0 && hasDistinctValues(rows, labelColumns)) return rows.length > 1 || !hasLapHeading;
+  if (hasBest && labelColumns.length > 0 && findRoleColumns(table.roles, 'lapTime', 'time').length === 0) return true;
   if (hasLapHeading || table.roles.includes('lapTime')) return false;
   const hasLapCounter = findRoleColumns(table.roles, 'lapCount', 'index', 'car').some((index) =>
     isCounterColumn(rows, index),

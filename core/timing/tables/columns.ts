@@ -5,7 +5,7 @@ import { calculateShare, isPresent, listSteps } from '../sequences';
 import type { Table } from './splitTables';
 
 const STATUS_TEXT =
-  /\b(?:flag|caution|page \d+)\b|^[\d -]*(?:pit|out|in|dnf|dns|dq|n\/a|nan)(?: ?(?:in|out|stop|lap))?[\d -]*$/i;
+  /\b(?:flag|caution|penalties|page \d+)\b|^[\d -]*(?:pit|out|in|dnf|dns|dq|n\/a|nan)(?: ?(?:in|out|stop|lap))?[\d -]*$/i;
 const MAX_UNHEADED_KEY_COLUMNS = 6;
 const MAX_LABEL_LENGTH = 120;
 

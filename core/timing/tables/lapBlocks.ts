@@ -36,9 +36,12 @@ function listEntries(table: Table, lapColumn: number, keyColumn: number): OwnedE
       isInSummary = entries.length > 0 && isSummaryRow(row);
       continue;
     }
-    const isSummary = lapNumber === null && keyColumn !== 0 && isSummaryRow(row);
+    // A doubted cell is a lap number that the scanner could not read, whatever it looks like.
+    const isUnnumbered = lapNumber === null && !row[lapColumn]?.doubt;
+    const isSummary =
+      lapNumber === null && keyColumn !== 0 && isSummaryRow(row) && (isUnnumbered || !/^lap/i.test(lapText));
     isInSummary = lapNumber === null && entries.length > 0 && (isInSummary || isSummary);
-    if (isSummary || isInSummary || (lapNumber === null && (lapText.length > 3 || isWordText(lapText)))) continue;
+    if (isSummary || isInSummary || (isUnnumbered && (lapText.length > 3 || isWordText(lapText)))) continue;
     // A sheet with merged cells names the competitor on the first row only.
     competitorKey = getText(row, keyColumn) || competitorKey;
     if (keyColumn < 0 || lapColumn < 0 || lapNumber !== null || getText(row, keyColumn)) {

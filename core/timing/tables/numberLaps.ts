@@ -86,8 +86,8 @@ export function numberLaps(rawLaps: readonly RawLap[]): RunLap[] {
 export function buildRun(label: string, rawLaps: readonly (RawLap & { text: string })[]): Run {
   const laps = numberLaps(rawLaps);
   const readNumbers = new Set(laps.map((lap) => lap.lapNumber));
-  const unreadLaps = rawLaps.flatMap(({ lapNumber, timeMs, text }) =>
-    lapNumber && timeMs === null && /[1-9]/.test(text) && !readNumbers.has(lapNumber)
+  const unreadLaps = rawLaps.flatMap(({ lapNumber, timeMs, text, doubt }) =>
+    lapNumber && timeMs === null && (doubt || /[1-9]/.test(text)) && !readNumbers.has(lapNumber)
       ? [{ lapNumber, text: text.slice(0, MAX_UNREAD_TEXT_LENGTH) }]
       : [],
   );

@@ -4,7 +4,7 @@ import { classifyHeading, LAP_WORD } from '../headings';
 import { splitSegments } from '../sequences';
 
 const NUMBERED_TIME = new RegExp(
-  `^(?:(?:${LAP_WORD}|l) ?#?(\\d{1,4})(?: ?[:=)–-] ?|\\.? )|#?(\\d{1,3})[:.)]? )(\\d.{2,40})$`,
+  `^(?:(?:${LAP_WORD}|l) ?#?(\\d{1,4})(?: ?[:=)–-] ?|\\.? )|#?(\\d{1,3})(?:[:.)]? | ?[)–-] ?))(\\d.{2,40})$`,
   'i',
 );
 const MAX_FOLDED_COLUMN_COUNT = 16;
@@ -13,6 +13,15 @@ function splitNumberedTime(cell: Cell | undefined): Row | null {
   const match = cell && NUMBERED_TIME.exec(cell.text);
   if (!match?.[3] || !isTimeText(match[3])) return null;
   return [{ text: match[1] ?? match[2] ?? '' }, { ...cell, text: match[3] }];
+}
+
+/** Gives each cell its own row where numbered times run across, as in `01-44.292  02-35.911`. */
+export function stackNumberedTimes(grid: Grid): Grid {
+  return grid.flatMap((row) => {
+    const getNumber = (cell?: Cell) => Number(splitNumberedTime(cell)?.[0]?.text);
+    const isAcross = row.length > 1 && row.every((cell, index) => getNumber(cell) === getNumber(row[0]) + index);
+    return isAcross ? row.map((cell) => [cell]) : [row];
+  });
 }
 
 /** Turns a column of cells such as `Lap 3: 21.090` into a lap column and a time column. */
@@ -50,20 +59,14 @@ export function foldSingleColumn(grid: Grid): Grid {
   return grid;
 }
 
-/** Removes empty rows, the empty columns to the left of all content, and each row's trailing empty cells. */
+/** Removes blank rows, the empty columns to the left of all content, and each row's trailing empty cells. */
 export function trimGrid(grid: Grid): Grid {
-  const rows = grid.filter((row) => row.some((cell) => cell.text));
-  const margin = rows.reduce(
-    (least, row) =>
-      Math.min(
-        least,
-        row.findIndex((cell) => cell.text),
-      ),
-    Infinity,
-  );
-  return rows.map((row) => {
-    let endIndex = row.length;
-    while (!getText(row, endIndex - 1)) endIndex -= 1;
-    return margin === 0 && endIndex === row.length ? row : row.slice(margin, endIndex);
-  });
+  const startIndexes = grid.map((row) => row.findIndex((cell) => cell.text));
+  const margin = startIndexes.reduce((least, index) => (index < 0 ? least : Math.min(least, index)), Infinity);
+  return grid
+    .filter((row, index) => row.length === 0 || startIndexes[index] !== -1)
+    .map((row) => {
+      const endIndex = row.findLastIndex((cell) => cell.text) + 1;
+      return margin === 0 && endIndex === row.length ? row : row.slice(margin, endIndex);
+    });
 }

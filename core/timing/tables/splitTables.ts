@@ -3,6 +3,7 @@ import { TimingError } from '../failures';
 import { getText, listFilledTexts, type Grid, type Row } from '../grid';
 import { classifyHeading, findRoleColumns, type ColumnRole } from '../headings';
 import { MAX_SEARCHED_COLUMNS, MAX_TABLE_COUNT } from '../limits';
+import { calculateShare } from '../sequences';
 import { findLapHeadings, isRulerText } from './lapHeadings';
 
 export interface Table {
@@ -66,6 +67,17 @@ function isNameHeader(textRow: Row, row: Row): boolean {
   return timeCount >= 2 && textRow.filter((cell) => /\p{L}/u.test(cell.text)).length >= timeCount;
 }
 
+/** "Lap Time" above the lap numbers is a title or, in single-spaced text, two headings that ran together. */
+function realignHeader(table: Table): Table {
+  if (table.roles[0] !== 'lapTime' && table.roles[0] !== 'time') return table;
+  const isNumberedRow = (row: Row) =>
+    !isTimeText(getText(row, 0)) && (parseLapNumber(getText(row, 0)) ?? Infinity) < 1000;
+  const timedRows = table.rows.filter(hasTimeCell);
+  if (calculateShare(timedRows, isNumberedRow) < 0.5) return table;
+  const header = table.header.length > 1 ? [{ text: '' }, ...table.header] : [];
+  return { ...createTable(table.title, header), rows: table.rows };
+}
+
 /** Splits stacked tables. A header that repeats, as on each page of a report, continues its table. */
 export function splitTables(grid: Grid): Table[] {
   let table = createTable();
@@ -82,18 +94,24 @@ export function splitTables(grid: Grid): Table[] {
   }
 
   for (const row of grid) {
+    if (row.length === 0) {
+      const isLapTable = table.roles.includes('lap') || findLapHeadings(table.header).length > 0;
+      if (headerScore > 0 && hasValues && (!isLapTable || table.rows.length === 1)) startTable(undefined, undefined, 0);
+      continue;
+    }
     const score = scoreHeader(row);
     if (score > 0) {
       const isUnitsRow = !hasValues && score < headerScore;
       if (!isUnitsRow && !isSameHeader(row, table.header)) startTable(getTrailingTextRow(table), row, score);
       continue;
     }
-    const textRow = headerScore === 0 ? getTrailingTextRow(table) : undefined;
+    const isHeaderTentative = headerScore === 0 || (table.header.length === 1 && !hasValues);
+    const textRow = isHeaderTentative ? getTrailingTextRow(table) : undefined;
     if (isForeignRow(row, table) || (textRow && isNameHeader(textRow, row))) {
       startTable(undefined, getTrailingTextRow(table), 0);
     }
     table.rows.push(row);
     hasValues ||= hasValueCell(row);
   }
-  return tables.filter(({ rows }) => rows.length > 0);
+  return tables.filter(({ rows }) => rows.length > 0).map(realignHeader);
 }

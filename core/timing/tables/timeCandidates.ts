@@ -124,7 +124,11 @@ function findUnheadedColumns(table: Table, rows: Row[], lapColumn: number): numb
 /** Returns the distinct plausible sources of lap times, most likely first. */
 export function listTimeCandidates(table: Table, blocks: readonly LapBlock[], lapColumn: number): TimeCandidate[] {
   const rows = blocks.flatMap((block) => block.entries.map((entry) => entry.row));
-  const isRowCounter = (index: number) => getText(rows[0], index) === '1' && isCounterColumn(rows, index);
+  const isRowCounter = (index: number) =>
+    rows.length > 2 &&
+    !isTimeText(getText(rows[0], index)) &&
+    isCounterColumn(rows, index) &&
+    (lapColumn < 0 || getText(rows[0], index) === '1');
   const evaluateColumns = (columnIndexes: number[]) =>
     columnIndexes
       .slice(0, MAX_CANDIDATE_COLUMNS)

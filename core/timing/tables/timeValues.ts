@@ -1,6 +1,6 @@
 import { calculateMedian } from '../../laps/statistics';
 import { parseNumber, parseTimeCell } from '../cells';
-import { isPresent } from '../sequences';
+import { calculateShare, isPresent, listSteps } from '../sequences';
 
 const DAY_MS = 86_400_000;
 const DATE_TIME = /^\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}[T ](\d{1,2}:\d\d:\d\d(?:[.,]\d+)?) ?(?:Z|UTC|[+-][\d:]+)?$/i;
@@ -34,7 +34,21 @@ function inferUnitMs(texts: readonly string[], heading: string): number {
   return median < 20 && /\bmin(?:ute)?s?\W*$/i.test(heading) ? 60_000 : 1000;
 }
 
+/** Stopwatches and dashes write 46.52 s as `0:46:52`. As hours it would be no lap, and a clock would only rise. */
+function hasColonHundredths(texts: readonly string[]): boolean {
+  const values = texts
+    .filter((text) => /^(?:0?\d:)?\d\d:\d\d$/.test(text))
+    .map((text) => Number(text.replaceAll(':', '')));
+  const isTooLong = calculateMedian(values) >= 12_00 || values.some((value) => value % 100 >= 60);
+  return (
+    values.length > Math.max(2, texts.filter(Boolean).length / 2) &&
+    isTooLong &&
+    calculateShare(listSteps(values), (step) => step > 0) < 0.8
+  );
+}
+
 /** Returns each text of one column in milliseconds, or `null` where it is not a time. */
 export function parseTimeValues(texts: readonly string[], heading = ''): (number | null)[] {
-  return convertTimeValues(texts, inferUnitMs(texts, heading));
+  const durations = hasColonHundredths(texts) ? texts.map((text) => text.replace(/:(\d\d)$/, '.$1')) : texts;
+  return convertTimeValues(durations, inferUnitMs(durations, heading));
 }

@@ -1,6 +1,6 @@
 import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { ActionBar } from '../../components/common/ActionBar';
@@ -8,12 +8,11 @@ import { ListRow, RowGroup } from '../../components/common/ListRow';
 import { MessageView } from '../../components/common/MessageView';
 import { Notice } from '../../components/common/Notice';
 import { PillButton } from '../../components/common/PillButton';
-import { QueryView } from '../../components/common/QueryView';
+import { LoadingPlaceholder, QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { PasteSheet } from '../../components/timing/PasteSheet';
-import { PhotoCropper } from '../../components/timing/PhotoCropper';
 import { ProgressBar } from '../../components/timing/ProgressBar';
 import { UploadList } from '../../components/timing/UploadList';
 import { loadUploadHistory } from '../../db/timing/timingOverview';
@@ -23,6 +22,11 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useTimingImport, type ImportRefusal } from '../../hooks/useTimingImport';
 import { describeUploadFailure } from '../../i18n/uploadFailures';
 import type { ScreenProps } from '../../navigation/types';
+
+// Only the cropper needs the gesture libraries, which are a quarter of the browser bundle.
+const PhotoCropper = lazy(async () => ({
+  default: (await import('../../components/timing/PhotoCropper')).PhotoCropper,
+}));
 
 export function TimingUploadScreen({ route }: ScreenProps<'TimingUpload'>) {
   const { sessionId } = route.params;
@@ -44,12 +48,14 @@ export function TimingUploadScreen({ route }: ScreenProps<'TimingUpload'>) {
   if (photo) {
     return (
       <ScreenLayout title={t('crop.title')} subtitle={subtitle} onBack={() => setPhoto(null)}>
-        <PhotoCropper
-          key={photo.uri}
-          photo={photo}
-          onRotate={async () => setPhoto(await rotatePhoto(photo))}
-          onConfirm={(box) => scanPhoto(photo, box)}
-        />
+        <Suspense fallback={<LoadingPlaceholder />}>
+          <PhotoCropper
+            key={photo.uri}
+            photo={photo}
+            onRotate={async () => setPhoto(await rotatePhoto(photo))}
+            onConfirm={(box) => scanPhoto(photo, box)}
+          />
+        </Suspense>
       </ScreenLayout>
     );
   }
