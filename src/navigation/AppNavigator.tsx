@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useContext, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { SignedInTasks } from '../components/app/SignedInTasks';
 import { useServices } from '../hooks/useServices';
@@ -14,7 +15,7 @@ import { ScreenStack } from './ScreenStack';
 import { listRootStackRoutes, type RouteEntry } from './signedInRoutes';
 
 // The default on phones. In a browser it takes inactive tabs out of the layout and the keyboard order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const TABS_ROUTE: RouteEntry = ['Tabs', { path: '', getComponent: () => MainTabs }];
 

@@ -8,3 +8,6 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('expo-notifications', () => require('./notificationsMock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// @exodus/bytes detects Node and expects Node's TextDecoder, which jest-expo replaces with a UTF-8-only one.
+globalThis.TextDecoder = require('node:util').TextDecoder;

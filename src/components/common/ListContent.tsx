@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Ref, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme/tokens';
 import { type ScrollOptions, useScrollProps } from './useScrollProps';
 
@@ -18,9 +18,19 @@ export function ListContent<Item>({ onRefresh, hasFloatingButton, ...listProps }
       {...scrollProps}
       maintainVisibleContentPosition={UNANCHORED}
       ItemSeparatorComponent={ItemGap}
+      CellRendererComponent={ListCell}
       {...listProps}
     />
   );
+}
+
+/** A layout event can arrive after the cell was recycled. The old handler would throw for an index that is gone. */
+function ListCell({ onLayout, ...viewProps }: ViewProps) {
+  const latestOnLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    latestOnLayoutRef.current = onLayout;
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => latestOnLayoutRef.current?.(event)} />;
 }
 
 function ItemGap() {
