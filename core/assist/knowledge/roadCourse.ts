@@ -123,6 +123,23 @@ const LEVERS: Lever[] = [
     },
   },
   {
+    terms: 'caster',
+    steps: [stepFront('caster', 5)],
+    minutes: 20,
+    more: {
+      change: 'Add caster',
+      reason: 'The outside front gains negative camber with steering lock, and the wheel centers harder.',
+      sideEffect: 'Heavier steering. Reset the toe.',
+      helps: { tight: [0, 3, 0], wandering: 7 },
+    },
+    less: {
+      change: 'Take out caster',
+      reason: 'The steering gets lighter and changes the corner weights less.',
+      sideEffect: 'Less self-centering. Reset the toe.',
+      helps: {},
+    },
+  },
+  {
     terms: 'traction control, tc',
     steps: [{ traction_control_level: 1 }],
     minutes: 1,

@@ -33,12 +33,23 @@ interface Mention {
 }
 
 const NEGATION = compilePattern('((not|no) (too|much|exactly|at|about|go)?|rather than|instead of|cured|solved)$');
-const FAILED_CURE = compilePattern('(not|to|how|what|help|you) (cure|solve)$');
+const FAILED_CURE = compilePattern('(not|to|how|what|help) (cure|solve)$');
 const PAST_TENSE = compilePattern('was|were');
+
+/** A snap after a push comes from the extra lock, and a kick after packing from the lost travel. */
+const ROOT_CAUSES: Partial<Record<Term, Term>> = { snap: 'tight', kicking: 'packing' };
 
 function isNegated(tokens: string[], term: Match<Term>): boolean {
   const precedingTokens = tokens.slice(Math.max(0, term.start - 2), term.start);
   return hasMatch(precedingTokens, NEGATION) && !hasMatch(precedingTokens, FAILED_CURE);
+}
+
+/** "Forward bite" is a complaint, unless it stands beside "good". */
+function isPraised(term: Match<Term>, terms: Match<Term>[]): boolean {
+  return (
+    term.value === 'noDrive' &&
+    terms.some(({ value, start, end }) => value === 'fine' && (start === term.end || end === term.start))
+  );
 }
 
 function describesTrack({ complaints }: Mention): boolean {
@@ -58,11 +69,9 @@ function isSuperseded(tokens: string[], mention: Mention, mentions: Mention[]): 
   );
 }
 
-/** A snap that follows a push comes from the extra steering lock, so only the push needs a cure. */
-function isCausedByPush(mention: Mention, mentions: Mention[]): boolean {
-  const isEarlierPush = (other: Mention) =>
-    other.term.start < mention.term.start && other.complaints.some(({ symptom }) => symptom === 'tight');
-  return mention.term.value === 'snap' && mentions.some(isEarlierPush);
+function isSecondary(mention: Mention, mentions: Mention[]): boolean {
+  const cause = ROOT_CAUSES[mention.term.value];
+  return mentions.some(({ term }) => term.start < mention.term.start && term.value === cause);
 }
 
 /** "Sketchy" or "sliding" with no location only colors a definite complaint beside it. */
@@ -114,11 +123,11 @@ function parseWithLexicon(tokens: string[], lexicon: Lexicon<Term>, discipline: 
     return [{ term, complaints, turnDirections: turnDirections[index] ?? [] }];
   });
 
-  const affirmed = mentions.filter(({ term }) => !isNegated(tokens, term));
+  const affirmed = mentions.filter(({ term }) => !isNegated(tokens, term) && !isPraised(term, terms));
   const comparesTurnDirections = new Set(turnDirections.flat()).size === 2;
   return {
     complaints: affirmed
-      .filter((mention) => !isSuperseded(tokens, mention, affirmed) && !isCausedByPush(mention, affirmed))
+      .filter((mention) => !isSuperseded(tokens, mention, affirmed) && !isSecondary(mention, affirmed))
       .filter((mention) => !isMerelyDescriptive(mention, affirmed))
       .flatMap((mention) => (comparesTurnDirections ? convertToCrossWeight(mention) : mention.complaints)),
     denials: mentions.filter((mention) => !affirmed.includes(mention)).flatMap(({ complaints }) => complaints),

@@ -7,8 +7,8 @@ const MACROS: Record<string, string> = {
   EXCESS: '(too much|too many|excess|excessive|(need|want) less|reduce)',
   GRIP: '(grip|traction|bite|adhesion)',
   GAS: '(gas|throttle|power|pedal|trigger|accelerator)',
-  HOT: '(hot|hotter|hottest|warmer|overheat|cook|burn|wear|chew|blister|feather|cord|shred|high|higher|highest)',
-  TIRE: '(tire|front|rear|lf|rf|lr|rr|tread|drytire)',
+  HOT: '(hot|hotter|hottest|warmer|overheat|cook|burn|wear|chew|blister|feather|cord|shred|eat|scrub|scuff|destroy|bald|high|higher|highest)',
+  TIRE: '(tire|front|rear|lf|rf|lr|rr|tread)',
   BUMP: '(bump|chop|whoop|rut|curb|kerb|ripple|hole|rock|root|square edge|washboard|rough|bumpy|roller)',
   TRACK: '(track|surface|circuit|course|layout|racetrack|asphalt|pavement|clay|carpet|dirt|condition|oval)',
 };

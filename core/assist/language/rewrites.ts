@@ -22,6 +22,7 @@ const NOT_A_TENDENCY =
 
 /** Resolves ambiguities that depend on articles and inflections, which tokenizing then discards. */
 export const PHRASE_REWRITES: Rewrite[] = [
+  [/\b(?:cant|cannot) ([^.,]{1,60}) without\b/g, '$1 ,'],
   // A side effect that the racer wants to avoid is not a complaint.
   [
     /\b(?:without (?:hurt|mak|los|giv|kill|sacrific|upsett|affect|add|caus)ing|dont want (?:it|to (?:make|lose|hurt|get|end)))\b[^.,]*/g,
@@ -75,6 +76,23 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\bdrying\b(?! out| up| off)/g, 'dry out'],
   [/\b(?:no|lack|lacks|lacking|poor|need more|want more) (front )?(?:feel|feedback|confidence)\b/g, '$1 vague'],
   [/\bstink ?bug\w*/g, 'stinkbug'],
+  [
+    /\b(?:(?:get|gets|getting|got|back|stand|step|stomp|jump|roll|hard) (?:back )?(?:on|in|into) it|(?:mat|floor|gas|gun|punch|hammer|nail|pin|twist|stab) it)\b/g,
+    'on gas',
+  ],
+  [
+    /\b(?:as soon as|the moment|the second|the instant|when) (?:i|he|she|we|you) (?:first )?(?:turn|steer|touch)s?(?: the wheel)?(?! left| right)\b/g,
+    'entry',
+  ],
+  [/\b(?:on|running|off) (?:the )?(?:wets|(?:wet|rain) tires)\b/g, ''],
+  [/\bslicks\b(?! off| over| up)|\bslick tires?\b/g, 'tire'],
+  [
+    /\b(?:lots?|tons?|loads|heaps|plenty|handfuls?|armfuls?) of (?=grip|bite|traction|wheel\b|lock|steering (?:lock|input|angle))/g,
+    'much ',
+  ],
+  [/\b(?:more|increas(?:e|ing)|add(?:ing)?)(?: the| my)?(?: race| rider)? sag\b/g, 'less preload'],
+  [/\b(?:less|(?:reduc|decreas)(?:e|ing))(?: the| my)?(?: race| rider)? sag\b/g, 'more preload'],
+  [/(^|\. )(?:does|will|would|do i|can i) (?=more|less|add|raise|lower|go|\w+ing\b|an? \w+er\b)/g, '$1should '],
   // "Help me tighten it up" reports a loose car; "it tightens up" reports a tight one.
   [new RegExp(`${NOT_A_TENDENCY}\\b(?:tighten|(?<=to |i |we )snug)${GOAL_OBJECT}`, 'g'), 'loose'],
   [new RegExp(`${NOT_A_TENDENCY}\\b(?:loosen|(?<=to |i |we |me |will |would )free)${GOAL_OBJECT}`, 'g'), 'tight'],

@@ -1,5 +1,7 @@
 const IRREGULAR_FORMS = new Map(
   Object.entries({
+    added: 'add',
+    adding: 'add',
     blew: 'blow',
     blown: 'blow',
     broke: 'break',

@@ -8,7 +8,7 @@ export const STOP_WORD_STEMS = new Set(
   `a an the my our his her its it i im ive we me us this that these those is are am be been being has have had do
   does did will would can could get feel seem keep really real very just little slightly somewhat pretty quite
   super so kinda sorta still always also even like way bike car kart buggy thing any some all constantly
-  completely totally suddenly badly there theres their they them`
+  completely totally suddenly badly there theres their they them em he she hes shes him you actually almost basically literally`
     .split(/\s+/)
     .map(stemWord),
 );

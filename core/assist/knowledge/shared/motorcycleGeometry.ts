@@ -9,7 +9,7 @@ export const MOTORCYCLE_ALIASES: Family['aliases'] = {
 };
 
 export const SHOCK_PRELOAD: Lever = {
-  terms: '(shock|rear)? preload',
+  terms: '(shock|rear)? preload, sag',
   steps: [{ shock_preload: 2, rider_sag_rear: -3 }, { shock_preload: 2 }],
   minutes: 4,
   more: {

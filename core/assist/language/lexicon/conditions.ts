@@ -5,14 +5,16 @@ export const CONDITION_LEXICON = compileLexicon<Term>([
   [
     'lowGrip',
     `(dry|black)? slick (off|over|up)?, slicker, slicken, slippery, slippy, greasy, slimy, dusty, glassy, polished, icy, (low|lower) GRIP, green TRACK, TRACK ~ green,
-    loose (dry|dusty|loamy)? (TRACK|soil|gravel), (track|surface) loose(?!in|on|off|entry), TRACK (lose|no|lack|less) (GRIP|rubber), TRACK ~ (go away|slow down|glaze|blow off|blow out),
+    loose (dry|dusty|loamy)? (TRACK|soil|gravel), (track|surface) loose(?!in|on|off|entry), TRACK (lose|no|lack|less) (GRIP|rubber), TRACK ~ (go away|slow down|glaze|blow off),
     no rubber, GRIP level? (low|drop|go down),
-    (go|turn) black, loose (and)? (dusty|dry)`,
+    (go|turn) black, loose (and)? (dusty|dry),
+    shiny, (blow|burn) off TRACK, glass, dust, rubber ~ wash (off|away), (rain)? wash ~ rubber (off|away)?`,
   ],
   [
     'highGrip',
     `tacky, sticky, grippy, grippier, (high|higher) GRIP, heavy (wet|tacky)? TRACK, TRACK ~ (heavy|hook up|grip up), (wet|tacky) and? heavy, hammer down, GRIP level? (come up|go up|rise|build|increase|high|pick up),
-    TRACK ~ (gain|more|plenty of|too much) GRIP, moisture`,
+    TRACK ~ (gain|more|plenty of|too much) GRIP, moisture,
+    much GRIP, (freshly|fresh) water, water TRACK, reworked, GRIP ~ (come|go) up, black carpet, hard and fast`,
   ],
   [
     'rubbered',
@@ -20,9 +22,14 @@ export const CONDITION_LEXICON = compileLexicon<Term>([
   ],
   [
     'rough',
-    `rough, rougher, bumpy, bumpier, choppy, rutty, rut (up|out|TRACK), TRACK ~ (rut|hole), washboard, cowboy up`,
+    `rough, rougher, bumpy, bumpier, choppy, rutty, rut (up|out|TRACK), TRACK ~ (rut|hole), washboard, cowboy up,
+    (tear|rip|chew|break|beat) up TRACK, TRACK ~ (tear|break|chew|beat) up, TRACK ~ blow out, blow out TRACK, crater, pothole`,
   ],
-  ['wet', `rain, rainy, wet, damp, drizzle, downpour, pour, shower, standing water, soaked, puddle`],
+  [
+    'wet',
+    `rain, rainy, wet, damp, drizzle, downpour, pour, shower, standing water, soaked, puddle,
+    (chuck|bucket|hose|lash|tip) down, storm, heaven open`,
+  ],
   [
     'drying',
     `dry (out|up|off|line), TRACK (go|now|to)? (dry|drier), drier, (lose|no|less) moisture, moisture ~ (go|leave), rain stop, stop rain`,
@@ -30,12 +37,14 @@ export const CONDITION_LEXICON = compileLexicon<Term>([
   [
     'hotWeather',
     `(hot|hotter|warm|warmer|scorching) (summer|sunny|and sunny)? (day|weather|afternoon|out|outside|today|tomorrow|air|ambient|TRACK), (day|weather|air|ambient|afternoon|TRACK) ~ (hot|hotter|warmer|heat up|warm up),
-    heat (wave|of day), heatwave, summer, (air|track|ambient) (temp|temperature) ~ (up|rise|climb|high|higher|jump)`,
+    heat (wave|of day), heatwave, summer, (air|track|ambient) (temp|temperature) ~ (up|rise|climb|high|higher|jump),
+    (scorcher|sweltering|blazing hot|boiling hot), sun (come out|beat)`,
   ],
   [
     'coldWeather',
-    `(cold|colder|cool|cooler) (day|weather|morning|night|out|outside|today|tonight|tomorrow|air|ambient|TRACK), (day|weather|air|ambient|morning|night|TRACK) ~ (cold|colder|cooler|cool),
-    chilly, freezing, winter, (air|track|ambient)? temperature ~ (drop|fall), (air|track|ambient) temp ~ (drop|fall|down|low)`,
+    `(cold|colder|cool|cooler) (and? (green|damp|dusty|slick))? (day|weather|morning|night|out|outside|today|tonight|tomorrow|air|ambient|TRACK), (day|weather|air|ambient|morning|night|TRACK) ~ (cold|colder|cooler|cool),
+    chilly, freezing, winter, (air|track|ambient)? temperature ~ (drop|fall), (air|track|ambient) temp ~ (drop|fall|down|low),
+    frost, frosty, cold (front come|snap), (much|lot) colder`,
   ],
   [
     'thinAir',
@@ -48,7 +57,11 @@ export const CONDITION_LEXICON = compileLexicon<Term>([
   ],
   ['sand', `sand, sandy`],
   ['mud', `mud, muddy, mudder`],
-  ['hardpack', `hardpack, blue groove, hard (clay|ground|terrain|dirt|soil), baked`],
+  [
+    'hardpack',
+    `hardpack, blue groove, hard (clay|ground|terrain|dirt|soil), baked,
+    TRACK (rock)? hard, concrete hard, rock hard (TRACK|ground)`,
+  ],
   [
     'shortTrack',
     `(tight|tighter|shorter|small|smaller|twisty|technical) (and? (tight|twisty|technical|indoor|slow))? TRACK, bullring, TRACK (tight and)? (twisty|technical|shorter|smaller)`,

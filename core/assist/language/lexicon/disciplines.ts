@@ -6,11 +6,13 @@ const MOTORCYCLE_LEXICON = compileLexicon<Term>([
   [
     'headshake',
     `headshake, tank (slap|slapper), tankslapper, wobble, shimmy, weave, shake head, (bar|handlebar|front|head|steering) ~ (shake|slap|flap|wag|oscillate|twitch),
-    twitchy, (unstable|nervous|instability) ~ (speed|straight), LACK (high speed|straight line) stability`,
+    twitchy, (unstable|nervous|instability) ~ (speed|straight), LACK (high speed|straight line) stability,
+    wobbly, (rip|tear|yank) ~ out of hand, lock to lock`,
   ],
   [
     'frontTuck',
-    `tuck, knife, fold, (fall|flop|drop) (in|into|to inside), (turn|tip|steer) in? too (fast|quick|quickly|sharp|sharply|much), oversteer (in|into)? corner`,
+    `tuck, knife, fold, (fall|flop|drop) (in|into|to inside), (turn|tip|steer) in? too (fast|quick|quickly|sharp|sharply|much), oversteer (in|into)? corner,
+    (dive|cut|turn) (to|toward) inside, front dig in?, turn under`,
   ],
   [
     'tight',
@@ -19,18 +21,25 @@ const MOTORCYCLE_LEXICON = compileLexicon<Term>([
   ],
   [
     'lazy',
-    `(heavy|slow|sluggish|not) (to|on|in)? (tip|flick|transition), (steer|turn in|handle) too? heavy, (effort|muscle|wrestle|heavy) ~ (turn|steer|direction|corner|chicane|side to side|esses)`,
+    `(heavy|slow|sluggish|not) (to|on|in)? (tip|flick|transition), (steer|turn in|handle) too? heavy, (effort|muscle|wrestle|heavy) ~ (turn|steer|direction|corner|chicane|side to side|esses),
+    (fight|force|wrestle|muscle|work) ~ (lean|turn|tip|over|into corner), truck, barge`,
   ],
   [
     'packing',
-    `pack (down|up)?, not (recover|extend|return), rebound too slow, (harsh|harsher|stiffer|lower|harder|worse) ~ (series|successive|consecutive|repeated|each) ~ BUMP?, dead`,
+    `pack (down|up)?, not (recover|extend|return), rebound too slow, (harsh|harsher|stiffer|lower|harder|worse) ~ (series|successive|consecutive|repeated|each) ~ BUMP?, dead,
+    (lower and lower|deeper and deeper|harsher and harsher|stiffer and stiffer), first (BUMP|hit|one|couple|few) ~ (fine|ok|good), (stay|stuck|sit) (down|compressed|deep)`,
   ],
   [
     'kicking',
     `kick(?!out|start|sideways|side), buck, (throw|pitch|send) ~ (over bar|forward|out of seat), endo,
-    (rear|shock) ~ kick ~ (seat|up|over bar)`,
+    (rear|shock) ~ kick ~ (seat|up|over bar),
+    (eject|launch|catapult) ~ (seat|forward|over), seat ~ (hit|slap|smack), donkey`,
   ],
-  ['swapping', `swap, (kick|hop|step|bounce|dance|deflect|go) ~ side to side, kick sideways`],
+  [
+    'swapping',
+    `swap, (kick|hop|step|bounce|dance|deflect|go) ~ side to side, kick sideways,
+    rear ~ (pass front|sideways|fishtail) ~ whoop`,
+  ],
   [
     'unstable',
     `back (in|into), rear ~ (lift|off ground|in air|come up), stoppie, EXCESS engine brake,

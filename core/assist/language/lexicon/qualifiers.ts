@@ -34,7 +34,7 @@ export const IMPLIED_PHASE_LEXICON = compileLexicon<CornerPhase[]>([
   [
     ['entry'],
     `brake, decel, decelerate, deceleration, downshift, (off|out of|off of|trailing|close|chop|release|no) GAS,
-    (lift|let|back) off, (when|on|as|if) lift, coast, slow down`,
+    (lift|let|back) off, (when|on|as|if|time|after) lift, coast, slow down`,
   ],
   [['middle'], '(neutral|maintenance|steady|part) throttle, (long|constant radius) ~ corner, sweeper, carousel'],
   [
