@@ -9,14 +9,9 @@ import {
   definePavementStockCar,
   defineQuarterMidget,
 } from './classes/pavementOvalCars';
-import {
-  defineEighthScaleBuggy,
-  defineFourWheelDriveBuggy,
-  definePanCar,
-  defineRcDirtOvalCar,
-  defineTouringCar,
-  defineTwoWheelDriveBuggy,
-} from './classes/rcCars';
+import { defineEighthScaleBuggy, defineFourWheelDriveBuggy, defineTwoWheelDriveBuggy } from './classes/rcBuggies';
+import { defineRcDirtOvalCar } from './classes/rcDirtOvalCar';
+import { definePanCar, defineTouringCar } from './classes/rcOnRoadCars';
 import { defineFormulaCar, defineGtCar, defineProductionCar } from './classes/roadCourseCars';
 import { defineMicroSprint, defineMidget, defineNonWingSprint, defineSprintCar } from './classes/sprintCars';
 import type { ClassDefinition, ClassTemplate } from './types';

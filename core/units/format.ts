@@ -53,7 +53,7 @@ function formatDecimal(value: number, scale: Scale): string {
 }
 
 /** Formats `value`, which is already in the unit of `scale`. */
-export function formatNumber(value: number, scale: Scale): string {
+function formatNumber(value: number, scale: Scale): string {
   const magnitude = Math.abs(value);
   const text = (scale.fractions ? formatFraction(magnitude) : null) ?? formatDecimal(magnitude, scale);
   const groupedText = text.replace(/^\d{5,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));

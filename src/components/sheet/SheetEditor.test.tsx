@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { createTestDeviceDatabase } from '../../../test/support/deviceDatabase';
 import { expandCorners, parseValues } from '../../../test/support/sheetValues';
+import type { Database } from '../../db/database';
 import { DatabaseContext } from '../../hooks/useDatabase';
 import { i18n } from '../../i18n/i18n';
 import { useUnitPreferencesStore } from '../../stores/unitPreferencesStore';
@@ -44,8 +45,10 @@ async function recordRenders(interact: () => Promise<void>) {
   };
 }
 
+let database: Database;
+
 beforeEach(async () => {
-  const database = await createTestDeviceDatabase();
+  database = await createTestDeviceDatabase();
   jest.useFakeTimers();
   useUnitPreferencesStore.setState({ units: 'imperial', pressureUnit: null });
   render(
@@ -58,7 +61,11 @@ beforeEach(async () => {
   await act(async () => {});
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  jest.useRealTimers();
+  // Waits for the queued draft writes.
+  await database.runTransaction(async () => {});
+});
 
 test('a stepper tap renders only its cell', async () => {
   await pressElement(getButton('RR cold pressure, 9.5 psi'));

@@ -79,6 +79,7 @@ export function ValueInput({ editor, field, hasFullKeyboard }: ValueInputProps) 
         autoCapitalize={isNumber ? 'none' : 'sentences'}
         autoComplete="off"
         autoCorrect={false}
+        // On iOS this adds a toolbar to the number pad, which makes a new `keyboardType` apply while focused.
         enterKeyHint="next"
         blurOnSubmit={false}
         maxLength={MAX_NAME_LENGTH}

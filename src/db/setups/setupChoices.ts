@@ -1,13 +1,13 @@
 import type { Session } from '@crossweight/core/records/session';
 import type { Reader } from '../database';
 
-export interface BaseSetupChoice {
+interface BaseSetupChoice {
   setupId: string;
   name: string;
   updatedAt: string;
 }
 
-export interface SessionSetupChoice extends Pick<Session, 'setupId' | 'type' | 'label' | 'trackState' | 'bestLapMs'> {
+interface SessionSetupChoice extends Pick<Session, 'setupId' | 'type' | 'label' | 'trackState' | 'bestLapMs'> {
   track: string;
   date: string;
 }

@@ -30,9 +30,10 @@ function openEditor() {
   return { ...sheet, ...persistence, disconnect: persistence.connectDraft() };
 }
 
-/** The test database does no I/O, so its queued work ends before the next macrotask. */
-function flushDatabaseQueue(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
+/** The queue is first-in, first-out. The second transaction waits for work that the queued work has started. */
+async function flushDatabaseQueue(): Promise<void> {
+  await database.runTransaction(async () => {});
+  await database.runTransaction(async () => {});
 }
 
 function writeNoseWingDraft(): Promise<void> {
