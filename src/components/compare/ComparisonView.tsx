@@ -7,16 +7,13 @@ import {
 import { getTemplate } from '@crossweight/core/templates/templates';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '../../theme/tokens';
 import { LabeledPanel } from '../common/LabeledPanel';
-import { ListContent } from '../common/ListContent';
 import { MessageView } from '../common/MessageView';
 import { Notice } from '../common/Notice';
 import { Divider } from '../common/Panel';
 import { ScrollContent } from '../common/ScrollContent';
 import { SegmentedTabs } from '../common/SegmentedTabs';
-import { Column, Row } from '../common/Stack';
+import { Row } from '../common/Stack';
 import { ComparedFieldRow } from './ComparedFieldRow';
 import type { ComparisonSide } from './comparisonSide';
 import { ConditionComparison, LapComparison, RatingComparison } from './RunComparison';
@@ -56,34 +53,27 @@ export function ComparisonView({ left, right, onPickLeft, onPickRight }: Compari
 
   const template = getTemplate(left.templateId);
   const groups = compareSetups(template, left.values, right.values);
+  const visibleGroups = view === 'all' ? groups : selectDifferences(groups);
   return (
-    <ListContent
-      data={view === 'all' ? groups : selectDifferences(groups)}
-      keyExtractor={(group) => group.kind + group.label}
-      renderItem={({ item }) => <GroupPanel group={item} />}
-      ListHeaderComponent={
-        <Column gap="md" style={styles.header}>
-          {sidePanels}
-          <SegmentedTabs
-            label={t('compare.view')}
-            value={view}
-            onChange={setView}
-            options={[
-              { value: 'differences', label: t('compare.differences', { count: countDifferences(groups) }) },
-              { value: 'all', label: t('compare.allFields') },
-            ]}
-          />
-        </Column>
-      }
-      ListEmptyComponent={<Notice icon="checkmark-circle-outline" message={t('compare.identical')} />}
-      ListFooterComponent={
-        <Column gap="md" style={styles.footer}>
-          <RatingComparison left={left} right={right} />
-          <LapComparison left={left} right={right} />
-          <ConditionComparison left={left} right={right} template={template} />
-        </Column>
-      }
-    />
+    <ScrollContent>
+      {sidePanels}
+      <SegmentedTabs
+        label={t('compare.view')}
+        value={view}
+        onChange={setView}
+        options={[
+          { value: 'differences', label: t('compare.differences', { count: countDifferences(groups) }) },
+          { value: 'all', label: t('compare.allFields') },
+        ]}
+      />
+      {visibleGroups.length === 0 && <Notice icon="checkmark-circle-outline" message={t('compare.identical')} />}
+      {visibleGroups.map((group) => (
+        <GroupPanel key={group.kind + group.label} group={group} />
+      ))}
+      <RatingComparison left={left} right={right} />
+      <LapComparison left={left} right={right} />
+      <ConditionComparison left={left} right={right} template={template} />
+    </ScrollContent>
   );
 }
 
@@ -100,8 +90,3 @@ function GroupPanel({ group: { kind, label, fields } }: { group: ComparedGroup }
     </LabeledPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingBottom: space.md },
-  footer: { paddingTop: space.md },
-});

@@ -43,7 +43,7 @@ function TimelineStep({ step, isLast }: { step: ReviewStep; isLast: boolean }) {
           {!isLast && <View style={styles.line} />}
         </Column>
         <Column gap="none" fills style={styles.body}>
-          <Row gap="xs" wraps>
+          <Row gap="xs" wraps style={styles.heading}>
             <AppText variant="heading" style={styles.name}>
               {step.name}
             </AppText>
@@ -88,6 +88,7 @@ const useStyles = createThemedStyles((palette) => ({
   fastestDot: { backgroundColor: palette.best },
   line: { flex: 1, width: 2, backgroundColor: palette.line },
   body: { gap: 2, paddingBottom: space.md },
+  heading: { justifyContent: 'flex-end' },
   name: { flexGrow: 1, flexShrink: 1 },
   legend: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: palette.line },
 }));

@@ -30,7 +30,7 @@ export interface ReviewStep {
   /** The base setup, and how many values were first recorded. */
   origin: string;
   changes: { description: string; note: string }[];
-  /** Conditions, handling and position. */
+  /** Position, conditions and handling. */
   outcome: string;
   ratings: string;
   comment: string;
@@ -93,9 +93,9 @@ export function buildReviewContent(
         note: adjustmentNotes.find(({ fieldKey }) => fieldKey === change.fieldKey)?.note ?? '',
       })),
       outcome: joinDetails(
+        formatPosition(session.finishPosition),
         describeConditions(template, session, preferences),
         describeComplaints(template, feedback),
-        formatPosition(session.finishPosition),
       ),
       ratings: describeRatings(feedback, entries[index - 1]?.feedback),
       comment: joinDetails(feedback?.text, entry.setup?.note),

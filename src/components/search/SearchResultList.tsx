@@ -1,17 +1,16 @@
 import { buildExcerpt } from '@crossweight/core/search/excerpt';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { SearchResults } from '../../db/search/searchNotebook';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText } from '../common/AppText';
-import { ListContent } from '../common/ListContent';
 import { MessageView } from '../common/MessageView';
 import { Panel } from '../common/Panel';
 import { PillButton } from '../common/PillButton';
-import { SectionLabel } from '../common/Section';
+import { ScrollContent } from '../common/ScrollContent';
+import { Section } from '../common/Section';
 import { Column } from '../common/Stack';
 import { describeSearchHits, type SearchHit, type SearchKind } from './searchHits';
-
-type ListItem = { type: 'heading' | 'more'; kind: SearchKind } | { type: 'hit'; hit: SearchHit };
 
 interface SearchResultListProps {
   results: SearchResults;
@@ -21,40 +20,31 @@ interface SearchResultListProps {
   onShowMore: (kind: SearchKind) => void;
 }
 
-function listSectionItems(kind: SearchKind, hits: SearchHit[], limit: number): ListItem[] {
-  if (hits.length === 0) return [];
-  const items: ListItem[] = [{ type: 'heading', kind }];
-  for (const hit of hits.slice(0, limit)) items.push({ type: 'hit', hit });
-  if (hits.length > limit) items.push({ type: 'more', kind });
-  return items;
-}
-
 export function SearchResultList({ results, today, limits, onShowMore }: SearchResultListProps) {
   const { t } = useTranslation('insights');
   const hitsByKind = describeSearchHits(results, today);
-  const kinds = Object.keys(hitsByKind) as SearchKind[];
+  const kinds = (Object.keys(hitsByKind) as SearchKind[]).filter((kind) => hitsByKind[kind].length > 0);
   const emptyState = results.terms.length === 0 ? 'intro' : 'noMatch';
-
-  function renderItem({ item }: { item: ListItem }) {
-    if (item.type === 'hit') return <SearchHitPanel hit={item.hit} terms={results.terms} />;
-    if (item.type === 'heading') return <SectionLabel title={t(`search.sections.${item.kind}`)} />;
-    return <PillButton variant="link" label={t(`search.more.${item.kind}`)} onPress={() => onShowMore(item.kind)} />;
-  }
-
   return (
-    <ListContent
-      data={kinds.flatMap((kind) => listSectionItems(kind, hitsByKind[kind], limits[kind]))}
-      keyExtractor={(item) => (item.type === 'hit' ? item.hit.key : item.type + item.kind)}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
-      ListEmptyComponent={
+    <ScrollContent contentContainerStyle={styles.content}>
+      {kinds.length === 0 && (
         <MessageView
           icon="search"
           title={t(`search.${emptyState}.title`)}
           message={t(`search.${emptyState}.message`)}
         />
-      }
-    />
+      )}
+      {kinds.map((kind) => (
+        <Section key={kind} title={t(`search.sections.${kind}`)}>
+          {hitsByKind[kind].slice(0, limits[kind]).map((hit) => (
+            <SearchHitPanel key={hit.key} hit={hit} terms={results.terms} />
+          ))}
+          {hitsByKind[kind].length > limits[kind] && (
+            <PillButton variant="link" label={t(`search.more.${kind}`)} onPress={() => onShowMore(kind)} />
+          )}
+        </Section>
+      ))}
+    </ScrollContent>
   );
 }
 
@@ -83,3 +73,8 @@ function SearchHitPanel({ hit, terms }: { hit: SearchHit; terms: string[] }) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a message at the top, clear of the keyboard.
+  content: { flexGrow: 0 },
+});

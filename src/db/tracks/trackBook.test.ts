@@ -67,7 +67,7 @@ test('each season has its own best lap', async () => {
 
 test('visitLimit bounds the visits and not the best laps', async () => {
   const detail = await loadCedarRidge(1);
-  expect(detail?.visits).toMatchObject([{ weekend: { startDate: '2027-05-01' } }]);
+  expect(detail).toMatchObject({ visits: [{ weekend: { startDate: '2027-05-01' } }], hasEarlierVisits: true });
   expect(detail?.bestsByTrackState).toHaveLength(2);
 });
 

@@ -24,6 +24,7 @@ export interface TrackDetail {
   /** Latest first, as are `visits`. */
   bestsBySeason: PastSession[];
   visits: TrackVisit[];
+  hasEarlierVisits: boolean;
 }
 
 async function listVisits(reader: Reader, query: RecordQuery): Promise<TrackVisit[]> {
@@ -62,10 +63,22 @@ export async function loadTrackDetail(
     getRecord(reader, 'vehicle', vehicleId),
     listPastSessions(reader, buildFastestIdQuery('track_state'), parameters),
     listPastSessions(reader, buildFastestIdQuery('substr(start_date, 1, 4)', RECENT_SEASON_COUNT), parameters),
-    listVisits(reader, { where: `${AT_TRACK} AND ${IS_VISIT}`, parameters: [...parameters, today], limit: visitLimit }),
+    listVisits(reader, {
+      where: `${AT_TRACK} AND ${IS_VISIT}`,
+      parameters: [...parameters, today],
+      limit: visitLimit + 1,
+    }),
   ]);
   bestsByTrackState.sort((first, second) => Number(first.bestLapMs) - Number(second.bestLapMs));
-  return vehicle && { vehicle, bestsByTrackState, bestsBySeason: bestsBySeason.reverse(), visits };
+  return (
+    vehicle && {
+      vehicle,
+      bestsByTrackState,
+      bestsBySeason: bestsBySeason.reverse(),
+      visits: visits.slice(0, visitLimit),
+      hasEarlierVisits: visits.length > visitLimit,
+    }
+  );
 }
 
 /** The latest weekend at `track` on which the vehicle had a session. */

@@ -12,7 +12,7 @@ import { keepPreviousData } from '../../hooks/keepPreviousData';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 
-const INITIAL_LIMITS: Record<SearchKind, number> = { tracks: 3, vehicles: 3, setups: 3, weekends: 3, sessions: 10 };
+const INITIAL_LIMITS: Record<SearchKind, number> = { tracks: 3, vehicles: 3, setups: 3, weekends: 3, sessions: 8 };
 const PAGE_SIZE = 20;
 
 // A keystroke must not redraw the previous results before its own query starts.

@@ -2,11 +2,11 @@ import { filterTracks } from '@crossweight/core/tracks/trackNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FixedContent } from '../../components/common/FixedContent';
-import { ListContent } from '../../components/common/ListContent';
 import { ListRow, RowGroup } from '../../components/common/ListRow';
 import { MessageView } from '../../components/common/MessageView';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { SearchField } from '../../components/common/SearchField';
 import { listTrackBookEntries, type TrackBookEntry } from '../../db/tracks/trackList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -35,6 +35,7 @@ function TrackList({ entries, today }: { entries: TrackBookEntry[]; today: strin
   const { t } = useTranslation('insights');
   const navigation = useAppNavigation();
   const [text, setText] = useState('');
+  const matches = filterTracks(entries, text);
   if (entries.length === 0) {
     return <MessageView icon="map-outline" title={t('tracks.empty.title')} message={t('tracks.empty.message')} />;
   }
@@ -45,22 +46,22 @@ function TrackList({ entries, today }: { entries: TrackBookEntry[]; today: strin
           <SearchField label={t('tracks.find')} value={text} onChangeText={setText} />
         </FixedContent>
       )}
-      <ListContent
-        data={filterTracks(entries, text)}
-        keyExtractor={(entry) => entry.vehicleId + entry.trackKey}
-        renderItem={({ item: entry }) => (
+      <ScrollContent>
+        {matches.length === 0 ? (
+          <MessageView icon="search" title={t('tracks.noMatch.title')} message={t('tracks.noMatch.message')} />
+        ) : (
           <RowGroup>
-            <ListRow
-              title={entry.track}
-              subtitle={describeTrackEntry(entry, today)}
-              onPress={() => navigation.navigate('TrackDetail', { track: entry.track, vehicleId: entry.vehicleId })}
-            />
+            {matches.map((entry) => (
+              <ListRow
+                key={entry.vehicleId + entry.trackKey}
+                title={entry.track}
+                subtitle={describeTrackEntry(entry, today)}
+                onPress={() => navigation.navigate('TrackDetail', { track: entry.track, vehicleId: entry.vehicleId })}
+              />
+            ))}
           </RowGroup>
         )}
-        ListEmptyComponent={
-          <MessageView icon="search" title={t('tracks.noMatch.title')} message={t('tracks.noMatch.message')} />
-        }
-      />
+      </ScrollContent>
     </>
   );
 }

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
-import { ListContent } from '../../components/common/ListContent';
 import { MessageView } from '../../components/common/MessageView';
 import { Panel } from '../../components/common/Panel';
+import { PillButton } from '../../components/common/PillButton';
 import { QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { SectionLabel } from '../../components/common/Section';
-import { Column, Row } from '../../components/common/Stack';
+import { Row } from '../../components/common/Stack';
 import { TrackBests } from '../../components/tracks/TrackBests';
 import { VisitSummary } from '../../components/tracks/VisitSummary';
 import { loadTrackDetail, TRACK_BOOK_TABLES, type TrackDetail } from '../../db/tracks/trackVisits';
@@ -19,35 +20,31 @@ import { keepPreviousData } from '../../hooks/keepPreviousData';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { ScreenProps } from '../../navigation/types';
-import { space } from '../../theme/tokens';
 
-const PAGE_SIZE = 6;
+const INITIAL_VISIT_COUNT = 3;
+const PAGE_SIZE = 15;
 
 export function TrackDetailScreen({ route, navigation }: ScreenProps<'TrackDetail'>) {
   const { t } = useTranslation('insights');
   const { track, vehicleId } = route.params;
   const today = useToday();
-  const [visitLimit, setVisitLimit] = useState(PAGE_SIZE);
+  const [visitLimit, setVisitLimit] = useState(INITIAL_VISIT_COUNT);
   const query = keepPreviousData(useLiveQuery(TRACK_BOOK_TABLES, loadTrackDetail, track, vehicleId, today, visitLimit));
 
   function renderDetail(detail: TrackDetail) {
-    const { vehicle, visits } = detail;
+    const { vehicle, visits, hasEarlierVisits } = detail;
     if (visits.length === 0) {
       return <MessageView icon="map-outline" title={t('tracks.noVisit')} message={t('tracks.empty.message')} />;
     }
     return (
-      <ListContent
-        data={visits}
-        keyExtractor={(visit) => visit.weekend.id}
-        onEndReached={() => visits.length === visitLimit && setVisitLimit(visitLimit * 2)}
-        ListHeaderComponent={
-          <Column gap="md" style={styles.header}>
-            <TrackBests detail={detail} today={today} />
-            <SectionLabel title={t('tracks.visits')} />
-          </Column>
-        }
-        renderItem={({ item: visit }) => (
-          <Panel onPress={() => navigation.navigate('EventReview', { weekendId: visit.weekend.id })}>
+      <ScrollContent>
+        <TrackBests detail={detail} today={today} />
+        <SectionLabel title={t('tracks.visits')} />
+        {visits.map((visit) => (
+          <Panel
+            key={visit.weekend.id}
+            onPress={() => navigation.navigate('EventReview', { weekendId: visit.weekend.id })}
+          >
             <Row isSpread>
               <AppText variant="heading" style={styles.dates}>
                 {formatDateRange(visit.weekend.startDate, visit.weekend.endDate, today)}
@@ -56,8 +53,11 @@ export function TrackDetailScreen({ route, navigation }: ScreenProps<'TrackDetai
             </Row>
             <VisitSummary visit={visit} template={getTemplate(vehicle.templateId)} />
           </Panel>
+        ))}
+        {hasEarlierVisits && (
+          <PillButton variant="link" label={t('tracks.more')} onPress={() => setVisitLimit(visitLimit + PAGE_SIZE)} />
         )}
-      />
+      </ScrollContent>
     );
   }
 
@@ -69,6 +69,5 @@ export function TrackDetailScreen({ route, navigation }: ScreenProps<'TrackDetai
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.sm },
   dates: { flexShrink: 1 },
 });
