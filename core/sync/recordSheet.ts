@@ -4,12 +4,11 @@ import { findField } from '../templates/fields';
 import { listTemplates } from '../templates/templates';
 import type { RecordFields } from './change';
 
-/** The field that holds sheet values, on the record types that have one. */
-export const SHEET_FIELDS: Partial<Record<RecordType, string>> = { setup: 'values', session: 'readings' };
-
+/** A setup's values or a session's readings. */
 export function getSheetValues(type: RecordType, data: RecordFields): SetupValues {
-  const field = SHEET_FIELDS[type];
-  return field ? (data[field] as SetupValues) : {};
+  if (type === 'setup') return data.values as SetupValues;
+  if (type === 'session') return data.readings as SetupValues;
+  return {};
 }
 
 /** The class that knows the most keys of `values`. It supplies labels and units once the vehicle is deleted. */

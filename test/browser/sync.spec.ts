@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { buildDelete, buildSave, pullChanges, pushChanges, pushSampleRecords } from '../support/syncApi';
 import { registerTestUser } from '../support/users';
+import { getField } from './support/accountFlows';
 import { expect, getScreen, pressButton, selectTab, test } from './support/fixtures';
+import { expectHeading, startRacing } from './support/raceFlows';
 
 async function openExportScreen(page: Page) {
   await selectTab(page, 'Account');
@@ -14,6 +16,48 @@ async function importFile(page: Page, buffer: Buffer) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Import a notebook')]);
   await chooser.setFiles({ name: 'notebook.json', mimeType: 'application/json', buffer });
 }
+
+test('acceptance 11: offline sync', async ({ account, openDevice }) => {
+  await pushSampleRecords(account);
+  const phone = await openDevice(account);
+  await pressButton(phone, /Maxim 21/);
+
+  await phone.context().setOffline(true);
+  await startRacing(phone, 'Eldora');
+  await expectHeading(phone, 'Hot laps');
+  await pressButton(phone, 'Back');
+  const offlineStrip = phone.getByText(/Offline · \d+ changes saved on this device/);
+  await expect(offlineStrip).toBeVisible();
+  await phone.context().setOffline(false);
+  await expect(offlineStrip).toBeHidden();
+
+  const laptop = await openDevice(account);
+  await selectTab(laptop, 'Weekends');
+  await expect(laptop.getByRole('button', { name: /Eldora/ })).toBeVisible();
+});
+
+test('an open form keeps its text when a change arrives, and saves only what was touched', async ({
+  account,
+  openDevice,
+}) => {
+  const { vehicle } = await pushSampleRecords(account);
+  const page = await openDevice(account);
+  await pressButton(page, /Maxim 21/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Edit vehicle');
+  await page.context().setOffline(true);
+  await getField(page, 'Notes').fill('New front axle');
+
+  await pushChanges(account, 'phone', [buildSave(vehicle, 2_000, { number: '21x' })]);
+  const { cursor } = await pullChanges(account);
+  await page.context().setOffline(false);
+  await expect(getField(page, 'Number')).toHaveValue('21x');
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(async () => (await pullChanges(account, cursor)).changes)
+    .toMatchObject([{ data: { number: '21x', notes: 'New front axle' } }]);
+});
 
 test('one value of a replaced setup is restored, and the others stay', async ({ account, openDevice }) => {
   const { setup } = await pushSampleRecords(account);

@@ -4,7 +4,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '../../db/database';
-import { restoreField, restoreSheetValue } from '../../db/sync/restoreVersion';
+import { restoreField, restoreSheetValues } from '../../db/sync/restoreVersion';
 import { useWrite } from '../../hooks/useWrite';
 import { space } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -56,7 +56,7 @@ export function VersionDifferences({ version, differences }: VersionDifferencesP
                 from={from}
                 to={to}
                 trailing={renderRestoreButton(field.label, (transaction) =>
-                  restoreSheetValue(transaction, version, field.key),
+                  restoreSheetValues(transaction, version, [field.key]),
                 )}
               />
             </Fragment>
