@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, { type Express } from 'express';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -14,6 +13,7 @@ import { createWebAppRouter } from './api/webApp';
 import type { Clock } from './clock';
 import { createAddressLimit } from './middleware/addressLimit';
 import { createAuthentication } from './middleware/authentication';
+import { compressResponses } from './middleware/compression';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler';
 import { createRequestLog } from './middleware/requestLog';
 import { disableCaching, setSecurityHeaders } from './middleware/securityHeaders';
@@ -64,7 +64,7 @@ export function createApp(dependencies: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
-  app.use(createRequestLog(logger), setSecurityHeaders, compression());
+  app.use(createRequestLog(logger), setSecurityHeaders, compressResponses);
 
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', createWebAppRouter(webDirectory));

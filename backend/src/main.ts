@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import path from 'node:path';
 import { createApp } from './app';
 import { systemClock } from './clock';
@@ -39,7 +38,8 @@ async function runServer(): Promise<void> {
   const cleanupTimer = setInterval(() => {
     deleteExpiredRows(pool, systemClock).catch((err: unknown) => logger.warn({ err }, 'Cleanup failed'));
   }, CLEANUP_INTERVAL_MS);
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay attached: under npm, Ctrl-C arrives twice and the second signal would abort the shutdown.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info({ host: settings.HOST, port: server.port }, 'Server listening');
 
   await stopSignal;
