@@ -10,6 +10,8 @@ const config: ExpoConfig = {
   scheme: 'crossweight',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  // In landscape the keyboard and the stepper fill a phone's screen. Tablets still rotate.
+  orientation: 'portrait',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,

@@ -3,7 +3,6 @@ import {
   type BottomTabScreenProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { OfflineStrip } from '../components/sync/OfflineStrip';
 import { ScreenStack } from './ScreenStack';
 import { listTabStackRoutes } from './signedInRoutes';
 import { TabBar } from './TabBar';
@@ -17,12 +16,7 @@ function TabStack({ route }: BottomTabScreenProps<TabParams>) {
 }
 
 function renderTabBar(props: BottomTabBarProps) {
-  return (
-    <>
-      <OfflineStrip />
-      <TabBar {...props} />
-    </>
-  );
+  return <TabBar {...props} />;
 }
 
 export function MainTabs() {

@@ -1,4 +1,6 @@
-import { expect, selectTab, test } from './support/fixtures';
+import { chromium } from '@playwright/test';
+import { getField } from './support/accountFlows';
+import { expect, pressButton, selectTab, test } from './support/fixtures';
 
 test('each tab has its own URL, which survives a reload', async ({ app }) => {
   await selectTab(app, 'Weekends');
@@ -21,4 +23,51 @@ test('a second tab explains itself and takes over when the first closes', async 
   await expect(secondTab.getByText('Crossweight is open in another tab')).toBeVisible();
   await app.close();
   await expect(secondTab.getByRole('heading', { name: 'Garage' })).toBeVisible();
+});
+
+test('Chromium finds nothing that prevents installing the app', async ({ baseURL, launchOptions }, testInfo) => {
+  // An incognito context is never installable.
+  const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+    ...launchOptions,
+    serviceWorkers: 'allow',
+  });
+  const page = await context.newPage();
+  await page.goto(`${baseURL}/app/`);
+  const devTools = await context.newCDPSession(page);
+  const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
+  await context.close();
+  expect(installabilityErrors).toEqual([]);
+});
+
+test('a new version waits until the user reloads from its notice', async ({ account, openDevice }) => {
+  const app = await openDevice(account, { serviceWorkers: 'allow' });
+  const getControllerUrl = () => app.evaluate(() => navigator.serviceWorker.controller?.scriptURL);
+  await expect.poll(getControllerUrl).toMatch(/sw\.js$/);
+
+  // Another script URL in the same scope installs as an update.
+  await app.evaluate(() => navigator.serviceWorker.register('/app/sw.js?next'));
+  await expect(app.getByText('A new version is ready.')).toBeVisible();
+  expect(await getControllerUrl()).toMatch(/sw\.js$/);
+
+  await Promise.all([app.waitForEvent('load'), pressButton(app, 'Reload')]);
+  expect(await getControllerUrl()).toMatch(/sw\.js\?next$/);
+});
+
+test('a crashed screen offers a way back and keeps its draft', async ({ app, pageErrors }) => {
+  await pressButton(app, 'Add vehicle');
+  await getField(app, 'Name').fill('Blue 360');
+  // Filtering the class catalog, which the form does while rendering, now throws.
+  await app.evaluate(() => {
+    const { filter } = Array.prototype;
+    Reflect.set(Array.prototype, 'filter', function (...filterArguments) {
+      if (this[0]?.id === 'sprint_car') throw new Error('Injected render failure');
+      return filter.apply(this, filterArguments);
+    });
+  });
+  await app.getByRole('radio', { name: 'Kart' }).click();
+  await pressButton(app, 'Go back');
+  expect(pageErrors.splice(0).join()).toContain('Injected render failure');
+
+  await pressButton(app, 'Add vehicle');
+  await expect(getField(app, 'Name')).toHaveValue('Blue 360');
 });

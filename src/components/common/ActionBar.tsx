@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext, useEffect } from 'react';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../theme/themedStyles';
@@ -9,11 +10,12 @@ import { SetActionBarHeightContext } from './ScreenLayout';
 export function ActionBar({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
   const setActionBarHeight = useContext(SetActionBarHeightContext);
   useEffect(() => () => setActionBarHeight?.(0), [setActionBarHeight]);
   return (
     <KeyboardStickyView
-      offset={{ opened: bottomInset }}
+      offset={{ opened: tabBarHeight ?? bottomInset }}
       onLayout={(event) => setActionBarHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: bottomInset + space.md }]}
     >

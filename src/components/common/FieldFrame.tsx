@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { fontFamily, radius, space, textSize } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -41,6 +42,7 @@ export function FieldFrame({
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText variant="captionStrong" color="negative" role="alert">

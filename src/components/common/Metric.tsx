@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PaletteColor } from '../../theme/palettes';
 import { AppText } from './AppText';
@@ -16,9 +16,13 @@ interface MetricProps {
 
 /** A small label over a bold number. */
 export function Metric({ label, value, unit, color }: MetricProps) {
+  // On iOS an `aria-label` would replace the value in an enclosing button's name.
+  const labelId = useId();
   return (
-    <View role="group" aria-label={label} style={styles.metric}>
-      <AppText variant="label">{label}</AppText>
+    <View role="group" aria-labelledby={labelId} style={styles.metric}>
+      <AppText id={labelId} variant="label">
+        {label}
+      </AppText>
       <AppText variant="number" color={value === null ? 'muted' : color}>
         {value ?? BLANK_VALUE}
         {value !== null && Boolean(unit) && (

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type Tone, tones } from '../../theme/palettes';
 import { usePalette } from '../../theme/themedStyles';
 import { radius, space } from '../../theme/tokens';
@@ -19,6 +20,7 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
   const palette = usePalette();
   const { foreground, background } = tones[tone];
   const isProblem = tone === 'negative' || tone === 'warning';
+  useAnnouncement(isProblem ? message : undefined);
   return (
     <Row role={isProblem ? 'alert' : undefined} style={[styles.notice, { backgroundColor: palette[background] }]}>
       <Icon name={icon ?? (isProblem ? 'warning' : 'information-circle-outline')} size={18} color={foreground} />

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Modal, Platform, TextInput } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface OverlayProps {
@@ -8,9 +8,18 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** iOS presents one view controller at a time, so a Modal would block the picker or dialog that follows it. */
+function IosOverlay({ children }: { children: ReactNode }) {
+  // Read before the overlay's own input can take the focus.
+  const [coveredInput] = useState(TextInput.State.currentlyFocusedInput);
+  useEffect(() => {
+    if (coveredInput) TextInput.State.blurTextInput(coveredInput);
+  }, [coveredInput]);
+  return <FullWindowOverlay>{children}</FullWindowOverlay>;
+}
+
 export function Overlay({ label, onRequestClose, children }: OverlayProps) {
-  // iOS presents one view controller at a time, so a Modal would block the picker or dialog that follows it.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  if (Platform.OS === 'ios') return <IosOverlay>{children}</IosOverlay>;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onRequestClose}>
       {children}

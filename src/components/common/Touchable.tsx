@@ -1,6 +1,7 @@
 import { useRef } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { triggerPressHaptic } from '../../device/haptics';
+import { getSpaceKeyProps } from '../../device/spaceKey';
 import { i18n } from '../../i18n/i18n';
 import { showSnackbar } from '../../stores/snackbarStore';
 
@@ -29,9 +30,11 @@ export function Touchable({ style, onPress, role = 'button', ...pressableProps }
 
   return (
     <Pressable
-      role={role}
+      // VoiceOver has no trait for a tab.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      {...(role !== 'button' && getSpaceKeyProps(handlePress))}
       {...pressableProps}
     />
   );

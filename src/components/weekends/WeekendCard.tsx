@@ -18,7 +18,7 @@ export function WeekendCard({ weekend, today }: { weekend: WeekendSummary; today
   return (
     <Panel onPress={() => navigation.navigate('WeekendDetail', { weekendId: id })}>
       <Column gap="xs">
-        <Row isSpread>
+        <Row isSpread wraps>
           <AppText variant="label">{formatDateRange(startDate, endDate, today)}</AppText>
           {status !== 'completed' && <WeekendStatusTag status={status} />}
         </Row>

@@ -68,7 +68,7 @@ export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>) {
             onSelectDate={selectDate}
           />
           {selectedDate !== null && (
-            <Row isSpread>
+            <Row isSpread wraps>
               <AppText variant="label" role="heading">
                 {formatDateWithWeekday(selectedDate, today)}
               </AppText>

@@ -1,0 +1,10 @@
+/** Props that let the space bar activate a checkbox, radio or tab; react-native-web does so only for a button. */
+export function getSpaceKeyProps(onActivate: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) onActivate();
+    },
+  };
+}
