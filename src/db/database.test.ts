@@ -1,9 +1,12 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { RECORD_SCHEMAS, RECORD_TYPES } from '@crossweight/core/records/recordTypes';
 import { RECORD_TABLES } from '@crossweight/core/sync/recordTables';
 import { InvalidRecordError, parseRecordData } from '@crossweight/core/sync/recordValidation';
-import { createTestDeviceDatabase } from '../../test/support/deviceDatabase';
+import { createTestDeviceDatabase, openSqliteConnection } from '../../test/support/deviceDatabase';
 import { createSampleRecords } from '../../test/support/sampleRecords';
-import { eraseDatabase, type Database } from './database';
+import { eraseDatabase, openDatabase, type Database } from './database';
 import { saveDraft } from './drafts';
 import { getRecord } from './records';
 import { listPushableEntries } from './sync/queue';
@@ -128,4 +131,19 @@ test('eraseDatabase leaves only a new sync state', async () => {
 
   const rowsByTable = await Promise.all(TABLE_NAMES.map((table) => database.queryRows(`SELECT * FROM ${table}`)));
   expect(rowsByTable.flat()).toMatchObject([{ cursor: 0, owner_user_id: null }]);
+});
+
+test('eraseDatabase leaves no record text in the database file or its log', async () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'crossweight-'));
+  const filePath = path.join(directory, 'device.db');
+  const connection = openSqliteConnection(filePath);
+  const fileDatabase = await openDatabase(connection, { generateId: () => 'device', getCurrentTime: Date.now });
+  await fileDatabase.runTransaction((transaction) => transaction.saveRecords([vehicle]));
+
+  await eraseDatabase(fileDatabase);
+
+  const bytes = Buffer.concat([readFileSync(filePath), readFileSync(`${filePath}-wal`)]);
+  connection.close();
+  rmSync(directory, { recursive: true });
+  expect(bytes.includes(vehicle.data.name)).toBe(false);
 });

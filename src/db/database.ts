@@ -1,5 +1,5 @@
 import type { RecordData, RecordInput, RecordType } from '@crossweight/core/records/recordTypes';
-import { runSqliteTransaction, type SqliteConnection, type SqlValue } from './connection';
+import { configureConnection, runSqliteTransaction, type SqliteConnection, type SqlValue } from './connection';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { createReadWriteLock } from './readWriteLock';
 import { deleteRecord, patchRecord, saveRecords } from './recordWrites';
@@ -32,6 +32,8 @@ export interface Database extends Reader {
   runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit that changed one of `tables`. Returns the function that unsubscribes. */
   subscribe(tables: readonly TableName[], listener: () => void): () => void;
+  /** Empties the write-ahead log, which still holds the content of deleted rows. */
+  truncateLog(): Promise<void>;
 }
 
 export interface DatabaseDependencies {
@@ -64,12 +66,7 @@ export async function openDatabase(
   connection: SqliteConnection,
   dependencies: DatabaseDependencies,
 ): Promise<Database> {
-  // One disk flush per commit instead of several. The browser's SQLite has no WAL and ignores this.
-  await connection.execAsync('PRAGMA journal_mode = WAL');
-  // Erased records must not stay readable in the file's free pages.
-  await connection.execAsync('PRAGMA secure_delete = ON');
-  // A search of fifty seasons reads 3 MB of index, more than the default cache of 2 MB.
-  await connection.execAsync('PRAGMA cache_size = -8000');
+  await configureConnection(connection);
   await migrateDatabase(connection);
 
   const lock = createReadWriteLock();
@@ -86,6 +83,7 @@ export async function openDatabase(
       }
       return result;
     },
+    truncateLog: () => lock.runExclusive(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
     subscribe(tables, listener) {
       const subscription = { tables, listener };
       subscriptions.add(subscription);
@@ -100,9 +98,10 @@ export async function openDatabase(
 }
 
 /** Removes every record, draft and unsent change, and the owner. The device gets a new id. */
-export function eraseDatabase(database: Database): Promise<void> {
-  return database.runTransaction(async (transaction) => {
+export async function eraseDatabase(database: Database): Promise<void> {
+  await database.runTransaction(async (transaction) => {
     for (const table of TABLE_NAMES) await transaction.execute(table, `DELETE FROM ${table}`);
     await initializeSyncState(transaction);
   });
+  await database.truncateLog();
 }

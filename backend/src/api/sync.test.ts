@@ -58,7 +58,7 @@ describe('push and pull', () => {
 
   test('split a large feed into pages with no gap or repeat', async () => {
     const { part } = createSampleRecords();
-    const changes = Array.from({ length: 500 }, () =>
+    const changes = Array.from({ length: 2_000 }, () =>
       buildSave({ ...part, id: randomUUID() }, 5, { vendorNote: 'x'.repeat(300) }),
     );
     await pushChanges(account, 'phone', changes);

@@ -4,9 +4,9 @@ import type { Queryable } from '../../db/pool';
 import { assertCurrentEpoch, getFeedHead } from './feedHead';
 import { RECORD_DATA_EXPRESSION } from './recordRows';
 
-const MAX_PAGE_CHANGES = 1_000;
+const MAX_PAGE_CHANGES = 2_000;
 // Bounds the server's memory when many devices make their first sync at once.
-const TARGET_PAGE_BYTES = 250_000;
+const TARGET_PAGE_BYTES = 1_000_000;
 
 export interface PullInput {
   since: number;
