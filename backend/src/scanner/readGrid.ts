@@ -1,7 +1,7 @@
 import type { Cell } from '@crossweight/core/timing/grid';
 import type { GrayImage } from './image/grayImage';
 import type { Page } from './image/page';
-import { isOnSameLine, measureOverlap } from './layout/box';
+import { isIntersecting } from './layout/box';
 import { findEmptyCells } from './layout/emptyCells';
 import { buildTables } from './layout/tables';
 import { hasDigit, type Word } from './layout/words';
@@ -20,7 +20,7 @@ async function recoverMissedWords(page: Page, words: readonly Word[], models: Mo
   const boxes = buildTables(words)
     .flatMap(findEmptyCells)
     .flatMap((box) => findInkBoxes(page, box))
-    .filter((box) => !words.some((word) => isOnSameLine(box, word) && measureOverlap(box, word) > 0));
+    .filter((box) => !words.some((word) => isIntersecting(box, word)));
   const recovered = await recognizeBoxes(page, boxes, models);
   return recovered.filter((word) => hasDigit(word) && word.confidence >= MIN_RECOVERED_CONFIDENCE);
 }

@@ -4,10 +4,10 @@ import { blurImage, dilateText } from './image/filters';
 import type { Page } from './image/page';
 import type { WordRow } from './layout/columns';
 import type { Table } from './layout/tables';
-import type { Word } from './layout/words';
+import { hasTime, type Word } from './layout/words';
 import type { Models } from './recognition/models';
 import { recognizeBoxes, type CropStyle } from './recognition/recognizeText';
-import { createTextCell, createTimeCell, isUncertainTime } from './repair/cells';
+import { createHeadingCell, createTextCell, createTimeCell, isUncertainTime } from './repair/cells';
 import { crossCheckColumns } from './repair/crossChecks';
 import { repairLapNumbers } from './repair/lapNumbers';
 import { inferTimeFormat } from './repair/timeFormat';
@@ -35,7 +35,9 @@ async function readColumn(page: Page, column: WordRow, models: Models): Promise<
     word ? [word, ...retries.flatMap((retry) => retry[rereadWords.indexOf(word)] ?? [])] : [],
   );
 
-  const format = inferTimeFormat(readingsByRow.flat().map((reading) => reading.text));
+  const format = inferTimeFormat(
+    readingsByRow.flatMap((readings) => (readings.find(hasTime) ?? readings[0])?.text ?? []),
+  );
   return format
     ? readingsByRow.map((readings) => createTimeCell(readings, format))
     : repairLapNumbers(column.map(createTextCell));
@@ -57,5 +59,5 @@ export async function readTable(
       ),
     );
   const rows = bodyRows.map((_, rowIndex) => cellColumns.flatMap((cells) => cells[rowIndex] ?? []));
-  return [...leadingRows.map((row) => row.map(createTextCell)), ...crossCheckColumns(rows)];
+  return [...leadingRows.map((row) => row.map(createHeadingCell)), ...crossCheckColumns(rows)];
 }

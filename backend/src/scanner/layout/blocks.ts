@@ -1,5 +1,4 @@
-import { getCenterX, getHeight } from './box';
-import { countOverlaps, isOverlapping } from './columns';
+import { countOverlaps, isAligned } from './columns';
 import { getLineHeight, getLineY, measureRowPitch } from './lines';
 import { hasDigit, hasTime, type Line, type Word } from './words';
 
@@ -9,22 +8,8 @@ export interface Block {
   body: Line[];
 }
 
-const MAX_HEIGHT_RATIO = 1.6;
 const MAX_ROW_DEVIATION = 0.2;
 const COMPARED_LINE_COUNT = 4;
-
-function isAligned(first: Word, second: Word): boolean {
-  const [smaller, larger] = [
-    Math.min(getHeight(first), getHeight(second)),
-    Math.max(getHeight(first), getHeight(second)),
-  ];
-  const offsets = [first.left - second.left, first.right - second.right, getCenterX(first) - getCenterX(second)];
-  return (
-    isOverlapping(first, second) &&
-    larger / smaller < MAX_HEIGHT_RATIO &&
-    offsets.some((offset) => Math.abs(offset) < 1.2 * larger)
-  );
-}
 
 /** Most words of `line` must have a counterpart of the same size and alignment in the last lines of `body`. */
 function isContinuation(line: Line, body: readonly Line[]): boolean {
@@ -51,7 +36,9 @@ function splitAtMisalignments(lines: readonly Line[]): Block[] {
   for (const line of lines) {
     const body = blocks.at(-1)?.body ?? [];
     const isData = line.some(hasTime) || (pending.length === 0 && line.some(hasDigit) && !isHeaderLike(line));
-    if (isData && isContinuation(line, body) && !pending.some(isHeaderLike)) body.push(...pending, line);
+    // A title ends a single line, such as a status bar; only a header ends a table.
+    const isInterrupted = body.length === 1 ? pending.length > 0 : pending.some(isHeaderLike);
+    if (isData && !isInterrupted && isContinuation(line, body)) body.push(...pending, line);
     else if (line.some(hasTime)) blocks.push({ leading: pending, body: [line] });
     else {
       pending.push(line);

@@ -61,3 +61,7 @@ export function isOnSameLine(first: Box, second: Box): boolean {
   const sharedHeight = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
   return sharedHeight > Math.min(getHeight(first), getHeight(second)) / 2;
 }
+
+export function isIntersecting(first: Box, second: Box): boolean {
+  return isOnSameLine(first, second) && measureOverlap(first, second) > 0;
+}

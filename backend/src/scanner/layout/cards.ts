@@ -1,38 +1,34 @@
 import { calculateMedian } from '@crossweight/core/laps/statistics';
-import { getCenterY, measureOverlap, mergeBoxes } from './box';
+import { measureOverlap, mergeBoxes } from './box';
+import { findLongestChain, findNumberAnchors, findTimeAnchors, getAnchorY, type Anchor } from './cardAnchors';
 import { getLineY } from './lines';
 import { hasDigit, hasTime, type Line, type Word } from './words';
 
-/** A card's lap number or position. */
-interface Anchor {
-  word: Word;
-  value: number;
-  lineIndex: number;
-}
-
-const ANCHOR_PATTERN = /^(?:\p{L}{1,6}\.? ?|#)?(\d{1,3})[.:]?$/u;
 const MIN_CARD_COUNT = 3;
 /** A line with more times is a driver's laps, which may wrap onto the next line. */
 const MAX_TIMES_PER_LINE = 4;
 
-/** Finds the longest vertical run of numbers that count up or down, allowing for one missed number at a time. */
-function findAnchors(lines: readonly Line[]): Anchor[] {
-  const candidates = lines.flatMap((line, lineIndex) =>
-    line.slice(0, 2).map((word) => ({ word, lineIndex, value: Number(ANCHOR_PATTERN.exec(word.text)?.[1]) })),
-  );
-  const chains = [1, -1].flatMap((direction) => {
-    const directedChains: Anchor[][] = [];
-    for (const anchor of candidates) {
-      const chain = directedChains.find((anchors) => {
-        const last = anchors.at(-1) ?? anchor;
-        return [1, 2].includes((anchor.value - last.value) * direction) && measureOverlap(last.word, anchor.word) > 0;
-      });
-      if (chain) chain.push(anchor);
-      else directedChains.push([anchor]);
-    }
-    return directedChains;
+function listAnchorPairs(anchors: readonly Anchor[]) {
+  return anchors.slice(1).map((lower, index) => {
+    const upper = anchors[index] ?? lower;
+    return { upper, lower, cardCount: Math.abs(lower.value - upper.value) };
   });
-  return chains.reduce((longest, chain) => (chain.length > longest.length ? chain : longest), []);
+}
+
+function measurePerCard(anchors: readonly Anchor[], getPosition: (anchor: Anchor) => number): number {
+  return calculateMedian(
+    listAnchorPairs(anchors).map(
+      ({ upper, lower, cardCount }) => (getPosition(lower) - getPosition(upper)) / cardCount,
+    ),
+  );
+}
+
+/** Returns no anchors unless a record takes several lines. Lap numbers decide that; times do if too few were read. */
+function findCardAnchors(lines: readonly Line[]): Anchor[] {
+  if (lines.some((line) => line.filter(hasTime).length > MAX_TIMES_PER_LINE)) return [];
+  const chains = [findNumberAnchors(lines), findTimeAnchors(lines)].filter((chain) => chain.length >= MIN_CARD_COUNT);
+  const linesPerCard = measurePerCard(chains[0] ?? [], (anchor) => anchor.lineIndex);
+  return linesPerCard >= 2 ? findLongestChain(chains) : [];
 }
 
 /** The y coordinate in the middle of the widest gap between adjacent lines. */
@@ -57,26 +53,17 @@ function flattenCard(words: readonly Word[]): Line {
 
 /** Merges the lines of each card of a card list into one line. Other lines are returned unchanged. */
 export function mergeCardLines(lines: readonly Line[]): readonly Line[] {
-  const anchors = findAnchors(lines);
-  const pairs = anchors.slice(1).map((lower, index) => ({ upper: anchors[index] ?? lower, lower }));
-  const linesPerCard = calculateMedian(
-    pairs.map(({ upper, lower }) => (lower.lineIndex - upper.lineIndex) / Math.abs(lower.value - upper.value)),
-  );
-  const hasDriverRows = lines.some((line) => line.filter(hasTime).length > MAX_TIMES_PER_LINE);
-  if (anchors.length < MIN_CARD_COUNT || linesPerCard < 2 || hasDriverRows) return lines;
+  const anchors = findCardAnchors(lines);
+  if (anchors.length === 0) return lines;
 
-  const getAnchorY = (anchor: Anchor) => getCenterY(anchor.word);
-  const pitch = calculateMedian(
-    pairs.map(({ upper, lower }) => (getAnchorY(lower) - getAnchorY(upper)) / Math.abs(lower.value - upper.value)),
-  );
+  const pairs = listAnchorPairs(anchors);
+  const pitch = measurePerCard(anchors, getAnchorY);
   const topOffset = calculateMedian(
     pairs.map(
       ({ upper, lower }) => getAnchorY(lower) - findWidestGap(lines.slice(upper.lineIndex, lower.lineIndex + 1)),
     ),
   );
-  const missedAnchorYs = pairs
-    .filter(({ upper, lower }) => Math.abs(lower.value - upper.value) === 2)
-    .map(({ upper }) => getAnchorY(upper) + pitch);
+  const missedAnchorYs = pairs.filter(({ cardCount }) => cardCount === 2).map(({ upper }) => getAnchorY(upper) + pitch);
   const cardTops = [...missedAnchorYs, ...anchors.map(getAnchorY)].map((y) => y - topOffset);
 
   const findCardTop = (line: Line) => cardTops.findLast((top) => getLineY(line) >= top && getLineY(line) < top + pitch);

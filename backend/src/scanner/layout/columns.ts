@@ -1,4 +1,4 @@
-import { measureOverlap, type Span } from './box';
+import { getCenterX, getHeight, measureOverlap, type Span } from './box';
 import { joinWords, splitWord, type Line, type Word } from './words';
 
 export interface Column extends Span {
@@ -8,12 +8,29 @@ export interface Column extends Span {
 /** One entry per column; `undefined` is an empty cell. */
 export type WordRow = (Word | undefined)[];
 
+/** A space, or where the recognizer dropped one: `Avg.44.371`. */
+const WORD_BOUNDARY = / |(?<=\p{L}{2}[.:]?)(?=\d)/u;
+
 function isSameLayer(first: Column, second: Column): boolean {
   return (first.layer ?? 0) === (second.layer ?? 0);
 }
 
 export function isOverlapping(first: Column, second: Column): boolean {
   return isSameLayer(first, second) && measureOverlap(first, second) > 0;
+}
+
+/** True for words of similar size that share a left edge, a center or a right edge. */
+export function isAligned(first: Word, second: Word, maxHeightRatio: number = 1.6): boolean {
+  const [smaller, larger] = [
+    Math.min(getHeight(first), getHeight(second)),
+    Math.max(getHeight(first), getHeight(second)),
+  ];
+  const offsets = [first.left - second.left, first.right - second.right, getCenterX(first) - getCenterX(second)];
+  return (
+    isOverlapping(first, second) &&
+    larger / smaller < maxHeightRatio &&
+    offsets.some((offset) => Math.abs(offset) < 1.2 * larger)
+  );
 }
 
 export function countOverlaps(span: Column, others: readonly Column[]): number {
@@ -59,7 +76,7 @@ export function assignColumns(words: readonly Word[], columns: readonly Column[]
   const isInOneColumn = (word: Word) => countOverlaps(word, columns) <= 1;
   const parts = words
     .flatMap((word) => (isInOneColumn(word) ? word : (word.parts ?? word)))
-    .flatMap((word) => (isInOneColumn(word) ? word : splitWord(word, / /)));
+    .flatMap((word) => (isInOneColumn(word) ? word : splitWord(word, WORD_BOUNDARY)));
   const columnIndexes = parts.map((part) => findColumnIndex(part, columns));
   return columns.map((_, columnIndex) => {
     const cellWords = parts.filter((_part, index) => columnIndexes[index] === columnIndex);

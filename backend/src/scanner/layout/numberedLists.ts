@@ -1,6 +1,6 @@
 import { getHeight } from './box';
 import { fitRowSequence } from './rowSequence';
-import { joinWords, splitWord, type Line } from './words';
+import { joinWords, splitWord, type Line, type Word } from './words';
 
 /** Unpadded numbers shift the times from line to line, so the numbers get a column in a layer of their own. */
 const NUMBER_LAYER = -1;
@@ -22,6 +22,11 @@ function joinLeadingNumber(line: Line): Line {
   return isClose ? [{ ...joinWords([first, second]), parts: [first, second] }, ...rest] : line;
 }
 
+/** In `3 - 21.090` the dash is a separator, not a sign. */
+function removeLeadingDash(word: Word): Word[] {
+  return splitWord(word, /^- ?/).slice(-1);
+}
+
 function listLeadingNumbers([word]: Line): number[] {
   const text = word?.text ?? '';
   return [1, 2, 3]
@@ -34,8 +39,10 @@ export function splitNumberedLines(lines: readonly Line[]): readonly Line[] {
   const joinedLines = lines.map(joinLeadingNumber);
   const candidates = joinedLines.map(listLeadingNumbers);
   const numbers = fitRowSequence(candidates);
-  const runOnCount = lines.filter((line, index) => listLeadingNumbers(line).includes(numbers?.[index] ?? NaN)).length;
-  if (!numbers || runOnCount === 0) return lines;
+  const isRunOn = (line: Line, index: number) =>
+    candidates[index]?.includes(numbers?.[index] ?? NaN) &&
+    (line === joinedLines[index] || line[1]?.text.startsWith('-'));
+  if (!numbers || !lines.some(isRunOn)) return lines;
 
   return lines.map((line, index) => {
     const [word, ...rest] = joinedLines[index] ?? [];
@@ -43,6 +50,6 @@ export function splitNumberedLines(lines: readonly Line[]): readonly Line[] {
     const digitCount = [1, 2, 3].find((count) => Number(word?.text.slice(0, count)) === lapNumber);
     if (!word || !digitCount || !candidates[index]?.includes(lapNumber)) return line;
     const [number = word, ...time] = word.parts ?? splitWord(word, createSeparatorPattern(digitCount));
-    return [{ ...number, layer: NUMBER_LAYER }, ...time, ...rest];
+    return [{ ...number, layer: NUMBER_LAYER }, ...time.flatMap(removeLeadingDash), ...rest];
   });
 }

@@ -100,6 +100,31 @@ test('merges the lines of each card into one row', () => {
   expect(rows).toEqual(['Lap 3|41.300|Dry|+0.250', 'Lap 2|41.050|Dry|+0.000', 'Lap 1|41.200|Dry|+0.150']);
 });
 
+test('finds cards from their times when the lap numbers were missed', () => {
+  const [rows] = arrangeText(`
+    41.300
+    Dry
+
+    41.050
+    Dry
+
+    41.200
+    Wet`);
+  expect(rows).toEqual(['41.300|Dry', '41.050|Dry', '41.200|Wet']);
+});
+
+test('does not make a row of sidebar text between two rows', () => {
+  const [rows] = arrangeText(`
+              1   41.200
+
+              2   41.050
+    Tracks
+              3   41.300
+
+              4   41.400`);
+  expect(rows).toHaveLength(4);
+});
+
 test('splits lap numbers that run into their times', () => {
   expect(formatTables(createWords(['841.200', '9 41.050', '1041.300']))).toEqual([
     ['8|41.200', '9|41.050', '10|41.300'],

@@ -4,7 +4,7 @@ import { mergeCardLines } from './cards';
 import { assignColumns, countOverlaps, findColumns, type Column, type WordRow } from './columns';
 import { getLineHeight, getLineY, groupLines, measureRowPitch } from './lines';
 import { splitNumberedLines } from './numberedLists';
-import { hasTime, type Line, type Word } from './words';
+import { hasDigit, hasTime, type Line, type Word } from './words';
 
 export interface Table {
   /** Titles, then the header if there is one. */
@@ -33,8 +33,22 @@ function findHeaderLines({ leading, body }: Block, columns: readonly Column[]): 
   return isHeader(headerLines.flat(), columns) ? headerLines : [];
 }
 
+/** Text between two adjacent rows, such as a wrapped name or a sidebar, is not a row: it joins the nearer one. */
+function absorbInterleavedLines(body: readonly Line[]): Line[] {
+  const dataLines = body.filter((line) => line.some(hasTime));
+  const maxDistance = measureRowPitch(dataLines) * 0.55;
+  function findRow(line: Line): Line {
+    const measureDistance = (row: Line) => Math.abs(getLineY(row) - getLineY(line));
+    const [nearest = line] = dataLines.toSorted((first, second) => measureDistance(first) - measureDistance(second));
+    return measureDistance(nearest) < maxDistance ? nearest : line;
+  }
+  const rows = body.map((line) => (line.some(hasDigit) ? line : findRow(line)));
+  return [...new Set(rows)].map((row) => body.filter((_, index) => rows[index] === row).flat());
+}
+
 function buildTable(block: Block): Table {
-  const dataLines = block.body.filter((line) => line.some(hasTime));
+  const body = absorbInterleavedLines(block.body);
+  const dataLines = body.filter((line) => line.some(hasTime));
   const headerLines = findHeaderLines(block, findColumns(dataLines));
   const header = headerLines.flat();
   const columns = findColumns(dataLines, header);
@@ -43,7 +57,7 @@ function buildTable(block: Block): Table {
     line.length === 1 && line.every((word) => !hasTime(word) && /\p{L}{4}/u.test(word.text));
   return {
     leadingRows: header.length > 0 ? [...titles, assignColumns(header, columns)] : titles,
-    bodyRows: block.body.map((line) => (isCaption(line) ? line : assignColumns(line, columns))),
+    bodyRows: body.map((line) => (isCaption(line) ? line : assignColumns(line, columns))),
     columns,
   };
 }

@@ -18,6 +18,8 @@ interface Run {
 }
 
 const PROFILE_HEIGHT = 32;
+/** In profile rows: more than the gap between the halves of a seven-segment digit. */
+const MIN_LINE_GAP = 4;
 const MAX_PROFILE_WIDTH = 2000;
 /** In gray levels; below this a crop holds only noise. */
 const MIN_CONTRAST = 14;
@@ -52,7 +54,7 @@ function findTextRows({ pixels, width, height }: GrayImage): Run | undefined {
   });
   const noiseFloor = Math.min(...profile);
   const threshold = noiseFloor + 0.35 * (getQuantile(profile, 0.8) - noiseFloor);
-  return findRuns(profile, threshold, 2).find((run) => run.start < height * 0.55 && run.end > height * 0.45);
+  return findRuns(profile, threshold, MIN_LINE_GAP).find((run) => run.start < height * 0.55 && run.end > height * 0.45);
 }
 
 /** Uses each column's contrast, which ignores vertical rules and the sides of a highlight. */

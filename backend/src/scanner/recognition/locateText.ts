@@ -1,7 +1,7 @@
 import type { GrayImage } from '../image/grayImage';
-import { composeTransforms, createScaling, createTranslation, type Point } from '../image/homography';
+import { composeTransforms, createScaling, createTranslation, invertTransform, type Point } from '../image/homography';
 import { cropPage, type Page } from '../image/page';
-import { createBox, getHeight, getWidth, mergeBoxes, padBox, type Box } from '../layout/box';
+import { createBox, getHeight, getWidth, isIntersecting, mergeBoxes, padBox, type Box } from '../layout/box';
 import { estimateRectification, getMedianThickness, transformRegions } from '../layout/perspective';
 import type { Models } from './models';
 import { findComponents, fitHorizontalRegion, fitOrientedRegion, type TextRegion } from './textRegions';
@@ -12,6 +12,7 @@ export interface LocatedText {
 }
 
 const COARSE_PIXEL_COUNT = 900_000;
+const MAX_COARSE_SCALE = 1.5;
 const MAX_FINE_PIXEL_COUNT = 1_700_000;
 /** The region thickness, in pixels, at which the detector separates cells best. */
 const TARGET_THICKNESS = 26;
@@ -48,7 +49,7 @@ async function detectComponents(
 export async function locateText(image: GrayImage, models: Models): Promise<LocatedText> {
   const photo = { image, transform: createScaling(1) };
   const photoBounds = { left: 0, top: 0, right: image.width, bottom: image.height };
-  const coarseScale = Math.min(calculateScale(photoBounds, COARSE_PIXEL_COUNT), 1.5);
+  const coarseScale = Math.min(calculateScale(photoBounds, COARSE_PIXEL_COUNT), MAX_COARSE_SCALE);
   const coarse = await detectComponents(photo, photoBounds, coarseScale, models);
   if (coarse.components.length === 0) return { page: photo, boxes: [] };
 
@@ -63,8 +64,13 @@ export async function locateText(image: GrayImage, models: Models): Promise<Loca
   const fine = await detectComponents(rectified, bounds, scale, models);
 
   const correction = estimateRectification(fine.components.map(fitOrientedRegion));
-  return {
-    page: { image, transform: composeTransforms(fine.page.transform, correction) },
-    boxes: transformRegions(fine.components.map(fitHorizontalRegion), correction).map(convertRegionToBox),
-  };
+  const page = { image, transform: composeTransforms(fine.page.transform, correction) };
+  const boxes = transformRegions(fine.components.map(fitHorizontalRegion), correction).map(convertRegionToBox);
+  // Each pass misses other lone digits.
+  const coarseToPage = composeTransforms(invertTransform(coarse.page.transform), page.transform);
+  const missedBoxes = transformRegions(coarseRegions, coarseToPage)
+    .filter((region) => region.length < 2 * region.thickness)
+    .map(({ x, y, length }) => createBox(x, y, length, length))
+    .filter((box) => !boxes.some((other) => isIntersecting(box, other)));
+  return { page, boxes: [...boxes, ...missedBoxes] };
 }

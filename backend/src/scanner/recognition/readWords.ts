@@ -10,7 +10,13 @@ import type { Models } from './models';
 import { recognizeBoxes } from './recognizeText';
 
 const ORIENTATION_SAMPLE_SIZE = 6;
+const MIN_CHARACTER_CONFIDENCE = 0.5;
 const UPRIGHT_CONFIDENCE = 0.95;
+
+/** Icons and specks are read as one uncertain character. */
+function isText({ text, confidence }: Word): boolean {
+  return confidence > (text.length === 1 ? MIN_CHARACTER_CONFIDENCE : 0);
+}
 
 function rotateBoxHalfTurn({ left, right, top, bottom }: Box): Box {
   return { left: -right, right: -left, top: -bottom, bottom: -top };
@@ -39,5 +45,5 @@ export async function readWords(image: GrayImage, models: Models): Promise<{ pag
   const located = await locateText(image, models);
   const { page, boxes } = await orientPage(located.page, tightenBoxes(located.page, located.boxes), models);
   const words = await recognizeBoxes(page, boxes, models);
-  return { page, words: words.filter((word) => word.confidence > 0) };
+  return { page, words: words.filter(isText) };
 }

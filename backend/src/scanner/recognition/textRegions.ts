@@ -10,7 +10,7 @@ export interface TextRegion extends Point {
 }
 
 const PIXEL_THRESHOLD = 0.3;
-const MIN_MEAN_PROBABILITY = 0.55;
+const MIN_MEAN_PROBABILITY = 0.45;
 const MIN_PIXEL_COUNT = 6;
 /** The detector marks a shrunken core of the text; this is the ratio by which DBNet expands it. */
 const UNCLIP_RATIO = 1.6;

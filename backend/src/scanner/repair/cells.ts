@@ -1,7 +1,7 @@
 import type { Cell } from '@crossweight/core/timing/grid';
 import { hasDigit } from '../layout/words';
 import type { Recognition } from '../recognition/decodeText';
-import { repairSpelling } from './spelling';
+import { repairHeading, repairSpelling } from './spelling';
 import { applyTimeFormat, type TimeFormat } from './timeFormat';
 
 /** A first reading below this confidence is repeated with other crops. */
@@ -9,6 +9,7 @@ const MIN_SINGLE_CONFIDENCE = 0.985;
 /** The mean over all readings, in which a dissenting reading counts as 0. */
 const MIN_VOTE_CONFIDENCE = 0.9;
 const MIN_NUMBER_CONFIDENCE = 0.9;
+const MIN_HEADING_CONFIDENCE = 0.9;
 const VOTE_WEIGHTS = { conforming: 1, repaired: 0.8, irregular: 0.2 };
 
 export function isUncertainTime(reading: Recognition, format: TimeFormat): boolean {
@@ -30,7 +31,8 @@ export function createTimeCell(readings: readonly Recognition[], format: TimeFor
     votes.reduce((sum, vote) => (vote.digits === digits ? sum + vote[field] : sum), 0);
   const [winner] = votes.toSorted(
     (first, second) =>
-      sumVotes(second.digits, 'weight') - sumVotes(first.digits, 'weight') || second.weight - first.weight,
+      sumVotes(second.digits, 'weight') - sumVotes(first.digits, 'weight') ||
+      VOTE_WEIGHTS[second.status] - VOTE_WEIGHTS[first.status],
   );
   if (!winner) return { text: '' };
   const { text, status, digits } = winner;
@@ -44,4 +46,9 @@ export function createTextCell(reading: Recognition | undefined): Cell {
   const text = repairSpelling(reading.text);
   const isNumber = hasDigit(reading) || text.length <= 2;
   return isNumber && reading.confidence < MIN_NUMBER_CONFIDENCE ? { text, doubt: 'low_confidence' } : { text };
+}
+
+export function createHeadingCell(reading: Recognition | undefined): Cell {
+  const cell = createTextCell(reading);
+  return reading && reading.confidence < MIN_HEADING_CONFIDENCE ? { ...cell, text: repairHeading(cell.text) } : cell;
 }

@@ -17,10 +17,11 @@ export function repairLapNumbers(column: readonly Cell[]): readonly Cell[] {
     const expected = { text: template.replace('0', String(lapNumber)) };
     const isSimilar = distance(cell.text, expected.text) <= Math.ceil(expected.text.length / 2);
     const isInterior = index > matches.indexOf(true) && index < matches.lastIndexOf(true);
+    const isFirstLapUnread = lapNumber === 1 && !/\d/.test(cell.text);
     // Beyond the last match a row may be a summary, so it must resemble its number and be doubted.
     const isMisread = isInterior
-      ? isSimilar || !/\p{L}{2}/u.test(cell.text)
-      : isSimilar && (lapNumber === 1 || (lapNumber > 1 && cell.doubt !== undefined));
+      ? isSimilar || cell.doubt !== undefined || !/\p{L}{2}/u.test(cell.text)
+      : isSimilar && lapNumber > 0 && (cell.doubt !== undefined || isFirstLapUnread);
     return matches[index] || isMisread ? expected : cell;
   });
 }

@@ -2,7 +2,7 @@ import type { Cell } from '@crossweight/core/timing/grid';
 import { createTimeCell } from './cells';
 import { crossCheckColumns } from './crossChecks';
 import { repairLapNumbers } from './lapNumbers';
-import { repairSpelling } from './spelling';
+import { repairHeading, repairSpelling } from './spelling';
 import { applyTimeFormat, inferTimeFormat } from './timeFormat';
 
 const FORMAT = inferTimeFormat(['1:15.576', '1:16.020', '59.870'])!;
@@ -28,6 +28,13 @@ describe('applyTimeFormat', () => {
     ['20', '20', 'irregular'],
   ])('turns %s into %s (%s)', (text, expectedText, status) => {
     expect(applyTimeFormat(text, FORMAT)).toEqual({ text: expectedText, status });
+  });
+
+  test('restores a decimal point that every row lacks', () => {
+    expect(applyTimeFormat('0:3943', inferTimeFormat(['0:3943', '0:3100'])!)).toEqual({
+      text: '0:39.43',
+      status: 'repaired',
+    });
   });
 
   test('keeps three-digit seconds in a column without minutes', () => {
@@ -83,6 +90,7 @@ describe('repairLapNumbers', () => {
     ['restores a misread label', 'Lap 1|Cap2?|Lap 3|Lap 4', 'Lap 1|Lap 2|Lap 3|Lap 4'],
     ['does not number summary rows', '1|2|3||Best', '1|2|3||Best'],
     ['does not renumber laps after a skipped row', '1|2|3|4|6|7', '1|2|3|4|6|7'],
+    ['does not overwrite a clear number before a caption row', '1|Flag|2|Flag|3|4|5|6', '1|Flag|2|Flag|3|4|5|6'],
     ['does not change car numbers', '42|7|25|78', '42|7|25|78'],
   ])('%s', (_name, column, expected) => {
     expect(repairLapNumbers(parseCells(column))).toEqual(parseCells(expected));
@@ -94,4 +102,11 @@ test.each([
   ['0rla MacLeod', 'Orla MacLeod'],
 ])('repairSpelling turns %s into %s', (text, expected) => {
   expect(repairSpelling(text)).toBe(expected);
+});
+
+test.each([
+  ['Tlme', 'Time'],
+  ['Ann Lee', 'Ann Lee'],
+])('repairHeading turns %s into %s', (text, expected) => {
+  expect(repairHeading(text)).toBe(expected);
 });

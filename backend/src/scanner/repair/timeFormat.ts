@@ -27,12 +27,14 @@ const MAX_MEDIAN_RATIO = 4;
 function parseCell(text: string) {
   const [, prefix = '', time = '', suffix = ''] = CELL_PATTERN.exec(text) ?? [];
   const numeric = time.replace(/[OoIlSB|]/g, (character) => DIGITS_BY_LOOKALIKE[character] ?? character);
-  const compact = numeric.replaceAll(' ', '').replace("''", '"');
+  const unspaced = numeric.replaceAll(' ', '').replace("''", '"');
+  // A dash display's decimal point can be missed in every row, so this repair cannot rely on the column.
+  const compact = unspaced.replace(/([:']\d\d)(\d{2,3})$/, '$1.$2');
   return {
     prefix,
     suffix,
     compact,
-    hasLookalikes: numeric !== time,
+    isRepaired: numeric !== time || compact !== unspaced,
     groups: compact.split(/\D+/),
     separators: compact.match(/\D+/g) ?? [],
   };
@@ -80,7 +82,7 @@ function measureMedianRatio(time: string, { medianMs }: TimeFormat): number {
 
 /** Restores the punctuation of a time from its column's format. It never adds or removes a digit. */
 export function applyTimeFormat(text: string, format: TimeFormat): FormattedText {
-  const { prefix, suffix, groups, hasLookalikes } = parseCell(text);
+  const { prefix, suffix, groups, isRepaired } = parseCell(text);
   const time = joinGroups(groups, format);
   const regrouped = joinGroups(regroupDigits(groups.join(''), format), format);
   // In a column that writes minutes, 159.35 is 1:59.35 without its colon.
@@ -93,5 +95,5 @@ export function applyTimeFormat(text: string, format: TimeFormat): FormattedText
   if (groups.at(-1)?.length !== format.fractionLength || !hasPaddedSeconds || parseDuration(time) === null) {
     return { text, status: 'irregular' };
   }
-  return { text: prefix + time + suffix, status: hasLookalikes ? 'repaired' : 'conforming' };
+  return { text: prefix + time + suffix, status: isRepaired ? 'repaired' : 'conforming' };
 }
