@@ -7,6 +7,7 @@ import { findUserRecord } from '../db/account/userRecord';
 import type { Database } from '../db/database';
 import { saveDraft } from '../db/drafts';
 import { listRecords } from '../db/records';
+import { getSyncState } from '../db/syncState';
 import { deleteCachedFiles } from '../device/cachedFiles';
 import { systemNotifier } from '../device/reminders/systemNotifier';
 import { uploadFileStore } from '../device/uploadFileStore';
@@ -58,6 +59,11 @@ describe('at launch', () => {
     expect(useAccountStore.getState()).toEqual({ status: 'signedIn', token: owner.token, user: owner.user });
   });
 
+  it('discards a sign-in that outlived a reinstall', async () => {
+    await restoreAccount(await createTestDeviceDatabase());
+    expect(useAccountStore.getState().status).toBe('signedOut');
+  });
+
   it('keeps the records when the stored sign-in is unreadable', async () => {
     mockSecrets.set('crossweight.signIn', '{');
     await restoreAccount(database);
@@ -95,6 +101,21 @@ describe('when another account signs in', () => {
   it('deletes pending uploads and cached files', () => {
     expect(uploadFileStore.deleteFile).toHaveBeenCalledWith('photo.jpg');
     expect(deleteCachedFiles).toHaveBeenCalled();
+  });
+});
+
+describe('the device id', () => {
+  it('is unchanged by signing in again', async () => {
+    const { deviceId } = await getSyncState(database);
+    await acceptSignIn(database, owner);
+    expect((await getSyncState(database)).deviceId).toBe(deviceId);
+  });
+
+  it('is replaced in a database that was restored onto another device', async () => {
+    const { deviceId } = await getSyncState(database);
+    mockSecrets.clear();
+    await acceptSignIn(database, owner);
+    expect((await getSyncState(database)).deviceId).not.toBe(deviceId);
   });
 });
 

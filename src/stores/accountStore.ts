@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { findUserRecord, saveUserRecord } from '../db/account/userRecord';
 import type { Database } from '../db/database';
 import { getSyncState, updateSyncState } from '../db/syncState';
+import { ensureUniqueDeviceId, isDatabaseReplaced } from '../device/deviceIdentity';
 import { eraseDevice } from '../device/eraseDevice';
 import { getLocaleUnitPreferences } from '../device/localeUnits';
 import { deleteSignIn, loadSignIn, saveSignIn } from '../device/storedSignIn';
@@ -27,6 +28,7 @@ async function assignDeviceOwner(database: Database, userId: string): Promise<vo
 
 /** Runs once at launch, without the network. */
 export async function restoreAccount(database: Database): Promise<void> {
+  if (await isDatabaseReplaced(database)) await deleteSignIn();
   const signIn = await loadSignIn();
   if (signIn) await assignDeviceOwner(database, signIn.user.id);
   await trackUnitPreferences(database);
@@ -35,6 +37,7 @@ export async function restoreAccount(database: Database): Promise<void> {
 
 export async function acceptSignIn(database: Database, { token, user, isNewUser }: SignInResult): Promise<void> {
   await assignDeviceOwner(database, user.id);
+  await ensureUniqueDeviceId(database);
   // An existing account's record arrives by sync, and a default written here would overwrite it.
   if (isNewUser && !(await findUserRecord(database))) {
     await database.runTransaction((transaction) => saveUserRecord(transaction, user, getLocaleUnitPreferences()));
