@@ -1,9 +1,11 @@
 import { calculateMedian } from '@crossweight/core/laps/statistics';
+import { LAP_WORD } from '@crossweight/core/timing/headings';
 import { measureOverlap, mergeBoxes } from './box';
 import { findLongestChain, findNumberAnchors, findTimeAnchors, getAnchorY, type Anchor } from './cardAnchors';
 import { getLineY } from './lines';
 import { hasDigit, hasTime, type Line, type Word } from './words';
 
+const LAP_LABEL = new RegExp(`^(?:${LAP_WORD}) ?\\d+$`, 'i');
 const MIN_CARD_COUNT = 3;
 /** A line with more times is a driver's laps, which may wrap onto the next line. */
 const MAX_TIMES_PER_LINE = 4;
@@ -41,8 +43,19 @@ function findWidestGap(lines: readonly Line[]): number {
   return (widest.top + widest.bottom) / 2;
 }
 
+/** Turns a row of tiles, each a lap label over a time, into label, time, label, time. */
+function flattenTiles(labels: readonly Word[], words: readonly Word[]): Line {
+  return labels.flatMap((label, tileIndex) => {
+    const time = words.find((word) => hasTime(word) && measureOverlap(word, label) > 0);
+    return (time ? [label, time] : [label]).map((word, index) => ({ ...word, layer: 2 * tileIndex + index }));
+  });
+}
+
 /** Numbers take the lowest layers, so that a badge on one card does not move its time to another column. */
 function flattenCard(words: readonly Word[]): Line {
+  const lapLabels = words.filter((word) => LAP_LABEL.test(word.text));
+  if (lapLabels.length > 1) return flattenTiles(lapLabels, words);
+
   const line: Line = [];
   for (const word of [...words.filter(hasDigit), ...words.filter((candidate) => !hasDigit(candidate))]) {
     const stacked = line.filter((other) => measureOverlap(other, word) > 0);

@@ -100,6 +100,19 @@ test('merges the lines of each card into one row', () => {
   expect(rows).toEqual(['Lap 3|41.300|Dry|+0.250', 'Lap 2|41.050|Dry|+0.000', 'Lap 1|41.200|Dry|+0.150']);
 });
 
+test('pairs each tile of a grid with its lap label', () => {
+  const [rows] = arrangeText(`
+    Lap 1     Lap 2
+    41.300    41.050
+
+    Lap 3     Lap 4
+    41.200    41.400
+
+    Lap 5
+    41.100`);
+  expect(rows).toEqual(['Lap 1|41.300|Lap 2|41.050', 'Lap 3|41.200|Lap 4|41.400', 'Lap 5|41.100||']);
+});
+
 test('finds cards from their times when the lap numbers were missed', () => {
   const [rows] = arrangeText(`
     41.300
