@@ -36,6 +36,7 @@ export const SYMPTOMS = {
   tight: defineHandling('Tight', 'Turns better'),
   unstable: defineHandling('Unstable under braking', 'Steadier under braking', { phase: 'entry' }),
   frontLockup: defineHandling('Front locks up', 'Less front lockup', { phase: 'entry' }),
+  weakBrakes: defineHandling('Will not slow down', 'Stronger braking', { phase: 'entry' }),
   noDrive: defineHandling('No drive', 'More drive off', { phase: 'exit' }),
   noSideBite: defineHandling('No side bite', 'More side bite', { phase: 'middle' }),
   insideWheelspin: defineHandling('Unloaded wheel spins', 'More power reaches the ground', { phase: 'exit' }),
@@ -82,6 +83,10 @@ export const SYMPTOMS = {
   noTopSpeed: defineEngine('Slow on the straight', 'More top speed'),
   bogging: defineEngine('Bogs or will not pull', 'Stronger acceleration'),
   engineHot: defineEngine('Engine or motor runs hot', 'Runs cooler'),
+  engineCold: defineEngine('Engine runs cold', 'Reaches its working temperature'),
+  slipperSlip: defineEngine('Slipper slips too much', 'Stronger acceleration'),
+  leanLow: defineEngine('Lean off idle', 'Cleaner pickup'),
+  richLow: defineEngine('Rich off idle', 'Cleaner pickup'),
   lean: defineEngine('Runs lean', 'A safer, richer mixture'),
   rich: defineEngine('Runs rich', 'Cleaner throttle response'),
 

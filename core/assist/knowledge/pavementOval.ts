@@ -156,8 +156,8 @@ const LEVERS: Lever[] = [
     more: {
       change: 'Add front packers',
       reason: 'The bump stops catch the nose before it reaches the track.',
-      sideEffect: 'Harsher on the stops.',
-      helps: { bottoming: 8 },
+      sideEffect: 'Wrong if the car already hits its bump stops.',
+      helps: { dive: 5 },
     },
     less: {
       change: 'Take out front packers',
@@ -198,7 +198,7 @@ export const PAVEMENT_OVAL: Family = {
     RIDE_HEIGHT,
     addCures(COMPRESSION_DAMPING, {}, { bouncing: 6, rough: 7 }),
     REBOUND_DAMPING,
-    addCures(TIRE_PRESSURE, { coldWeather: 9, tireCold: 6 }, { hotWeather: 9 }),
+    addCures(TIRE_PRESSURE, { coldWeather: 9, tireCold: 6 }, { hotWeather: 9, tireHot: 6 }),
     TIRE_COMPOUND,
     CAMBER,
     ...ENGINE_LEVERS,

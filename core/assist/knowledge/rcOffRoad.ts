@@ -30,7 +30,7 @@ const LEVERS: Lever[] = [
       change: 'Tighten the slipper',
       reason: 'More of the motor’s torque reaches the tires.',
       sideEffect: 'More wheelspin and wheelies.',
-      helps: { bogging: 7 },
+      helps: { slipperSlip: 10, bogging: 7 },
     },
     less: {
       change: 'Loosen the slipper',

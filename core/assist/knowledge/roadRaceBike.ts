@@ -48,7 +48,7 @@ const LEVERS: Lever[] = [
       change: 'Add engine braking',
       reason: 'The rear tire helps to slow and turn the bike.',
       sideEffect: 'The rear steps out more easily.',
-      helps: { tight: [3, 0, 0] },
+      helps: { tight: [3, 0, 0], weakBrakes: 8 },
     },
     less: {
       change: 'Take out engine braking',

@@ -8,6 +8,7 @@ export const PUNCTUATION_REWRITES: Rewrite[] = [
   [/\bw\/o\b/g, 'without'],
   [/&/g, ' and '],
   [/(\d),(\d{1,2})\s*bar\b/g, '$1.$2 bar'],
+  [/(\d),(\d{3})\b/g, '$1$2'],
   [/(\d)([a-z])/g, '$1 $2'],
   [/[!?;\n]|\.(?!\d)/g, ' . '],
   [/[,:()—–]| -+ /g, ' , '],
@@ -17,8 +18,9 @@ export const PUNCTUATION_REWRITES: Rewrite[] = [
 
 const VEHICLE = '(?:it|her|him|(?:the|my|this|our) (?:\\w+ )?(?:car|kart|bike|buggy|truck|chassis|thing|sprint|mod))';
 const GOAL_OBJECT = `(?: ${VEHICLE}(?: up)?| up(?: ${VEHICLE})?|(?= (?:on|in|off|(?:the |my )?(?:corner|entry|exit|middle|center))\\b))`;
-const NOT_A_TENDENCY =
-  '(?<!(?:wants|tends|starts|started|seems|begins|likes|tries) to |(?:it|car|kart) (?:will|would) )';
+const AFTER_GOAL_WORD =
+  '(?<!(?:wants|tends?|starts|started|seems|begins|likes|tries|going) to |(?:it|car|kart) (?:will|would) )' +
+  '(?<=^|[.,] |(?:to|will|would|help|please|gotta|should|can|must) |(?:do|can|should|could|would|help) (?:i|we|you|me|us) )';
 
 /** Resolves ambiguities that depend on articles and inflections, which tokenizing then discards. */
 export const PHRASE_REWRITES: Rewrite[] = [
@@ -70,11 +72,14 @@ export const PHRASE_REWRITES: Rewrite[] = [
     '$1 entry',
   ],
   [/\b(loose|tight|free|good|fine|great|ok|and) out(?= [.,]| and| but| ?$)/g, '$1 exit'],
-  [/\b(?:to bike|biking|bikes? up|biked)\b/g, 'bicycle'],
+  [/\b(?:to bike|biking|bikes? up|biked|(?<=(?:it|car|kart|she|and) )bikes)\b/g, 'bicycle'],
   [/\ba (?:lot|ton)\b(?! of)/g, 'too much'],
   [/\bbottom(?:ing|s|ed)\b(?! out)/g, 'bottom out'],
   [/\bdrying\b(?! out| up| off)/g, 'dry out'],
-  [/\b(?:no|lack|lacks|lacking|poor|need more|want more) (front )?(?:feel|feedback|confidence)\b/g, '$1 vague'],
+  [
+    /\b(?:no|lack\w*|poor|need more) (?:front (?:feel|feedback|confidence)|(?:feel|feedback) (?:from|in) the front)\b/g,
+    'front vague',
+  ],
   [/\bstink ?bug\w*/g, 'stinkbug'],
   [
     /\b(?:(?:get|gets|getting|got|back|stand|step|stomp|jump|roll|hard) (?:back )?(?:on|in|into) it|(?:mat|floor|gas|gun|punch|hammer|nail|pin|twist|stab) it)\b/g,
@@ -84,7 +89,7 @@ export const PHRASE_REWRITES: Rewrite[] = [
     /\b(?:as soon as|the moment|the second|the instant|when) (?:i|he|she|we|you) (?:first )?(?:turn|steer|touch)s?(?: the wheel)?(?! left| right)\b/g,
     'entry',
   ],
-  [/\b(?:on|running|off) (?:the )?(?:wets|(?:wet|rain) tires)\b/g, ''],
+  [/\b(?:wets|inters|(?:wet|rain) tires)\b/g, 'tire'],
   [/\bslicks\b(?! off| over| up)|\bslick tires?\b/g, 'tire'],
   [
     /\b(?:lots?|tons?|loads|heaps|plenty|handfuls?|armfuls?) of (?=grip|bite|traction|wheel\b|lock|steering (?:lock|input|angle))/g,
@@ -93,9 +98,30 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\b(?:more|increas(?:e|ing)|add(?:ing)?)(?: the| my)?(?: race| rider)? sag\b/g, 'less preload'],
   [/\b(?:less|(?:reduc|decreas)(?:e|ing))(?: the| my)?(?: race| rider)? sag\b/g, 'more preload'],
   [/(^|\. )(?:does|will|would|do i|can i) (?=more|less|add|raise|lower|go|\w+ing\b|an? \w+er\b)/g, '$1should '],
+  [
+    /\b(?:fixed|cured|solved|sorted|eliminated|dial+ed out|tuned out|got rid of)(?: the| my| our| that)(?: entry| exit| mid corner| center)?\b/g,
+    'no',
+  ],
+  [
+    /\b(?:is|has|are|was) (?:now |all |mostly )?(?:gone(?! (?:loose|tight|free|slick|off|soft|greasy|down|up|dry|cold|black))|fixed|cured|sorted|solved)\b|\bwent away\b/g,
+    'resolved',
+  ],
+  [/\bnoses (?!down|dive|up (?:off|over|in))/g, 'front '],
+  [/\bt(\d+)\b/g, 'corner'],
+  [/\b[456] th (?=gear)/g, 'top '],
+  [/\b(?:1 st|2 nd) (?=gear)/g, 'second '],
+  [/\bnot keep the (?:front|nose)(?: wheels?| tires?)? (?:down|on the ground)\b/g, 'wheelie'],
+  [/(?<=s) gone(?= but| and| now| [.,])/g, ' resolved'],
+  [/\b(?:set|tuned|jetted|built|geared)(?: it)?(?: up)? (?:in|for|at) [^.,]{1,30}(?=,| and | but )/g, 'was'],
+  [/\b(?:above|over) \d{2,3} (?:mph|kph|km h|kmh)\b/g, 'high speed'],
+  [
+    /(?<=\b(?:still|weeks|on|running|with) (?:\w+ ){0,2})(?:slick|tacky|heavy|wet|rain|sand|mud|hardpack|carpet)(?: track)? set ?up/g,
+    'setup',
+  ],
+  [/\b(?:the|my) way out\b/g, 'exit'],
   // "Help me tighten it up" reports a loose car; "it tightens up" reports a tight one.
-  [new RegExp(`${NOT_A_TENDENCY}\\b(?:tighten|(?<=to |i |we )snug)${GOAL_OBJECT}`, 'g'), 'loose'],
-  [new RegExp(`${NOT_A_TENDENCY}\\b(?:loosen|(?<=to |i |we |me |will |would )free)${GOAL_OBJECT}`, 'g'), 'tight'],
+  [new RegExp(`${AFTER_GOAL_WORD}\\b(?:tighten|(?<=to |i |we )snug)${GOAL_OBJECT}`, 'g'), 'loose'],
+  [new RegExp(`${AFTER_GOAL_WORD}\\b(?:loosen|(?<=to |i |we |me |will |would )free)${GOAL_OBJECT}`, 'g'), 'tight'],
   [
     new RegExp(`\\bfree ${VEHICLE} up\\b|\\bneeds? (?:to be )?(?:freed|freeing|loosened|loosening)(?: up)?`, 'g'),
     'tight',

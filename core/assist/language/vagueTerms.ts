@@ -39,6 +39,8 @@ export function resolveTerm(term: SymptomId | VagueTerm, location: Location, dis
       return axle === 'rear' ? 'unstable' : 'frontLockup';
     case 'spin':
       return location.phase === 'exit' || isMotorcycle || axle === 'front' ? 'noDrive' : 'loose';
+    case 'bumps':
+      return isMotorcycle ? 'harsh' : 'bouncing';
     case 'snap':
       return 'loose';
     case 'tooSoft':

@@ -1,8 +1,10 @@
 import type { AssistContext } from '../context';
+import { findAirTemperature } from '../language/measurements';
 import { parseConditionsText } from '../language/parseText';
 import { tokenizeText } from '../language/tokenize';
 import type { Complaint, SymptomId } from '../symptoms';
 import type { Sheet } from './sheet';
+import { convertTypedTemperature } from './typedTemperature';
 
 export type TrackDescription = Pick<AssistContext, 'trackState' | 'conditions'>;
 
@@ -51,12 +53,20 @@ function selectLatest(sheet: Sheet, mentions: Complaint[]): SymptomId[] {
 }
 
 /** Combines the session's fields with the conditions that the racer mentioned in their own words. */
-export function listConditions(sheet: Sheet, context: AssistContext, mentioned: Complaint[]): Complaint[] {
+export function listConditions(
+  sheet: Sheet,
+  context: AssistContext,
+  tokens: string[],
+  mentioned: Complaint[],
+): Complaint[] {
+  const typedDegrees = findAirTemperature(tokens);
+  const typedCelsius = typedDegrees === undefined ? null : convertTypedTemperature(sheet, tokens, typedDegrees);
   return selectLatest(sheet, [
     ...classifyTemperature(context.airTempC, AIR_LIMITS_C),
     ...classifyTemperature(context.trackTempC, TRACK_LIMITS_C),
     ...parseConditions(sheet, `${context.trackState ?? ''}. ${context.conditions}`),
     ...mentioned,
+    ...classifyTemperature(typedCelsius, AIR_LIMITS_C),
   ]).map((symptom) => ({ symptom }));
 }
 

@@ -1,6 +1,6 @@
 import { CORNER_PHASES, type CornerPhase } from '../../records/feedback';
 import type { AssistContext } from '../context';
-import { parseComplaintText } from '../language/parseText';
+import { parseComplaintText, parseCues } from '../language/parseText';
 import { tokenizeText } from '../language/tokenize';
 import { isBalanceSymptom, isCondition, SYMPTOMS, type Complaint } from '../symptoms';
 import { applyAlias, listConditions } from './conditions';
@@ -65,25 +65,27 @@ export function diagnoseProblems(sheet: Sheet, context: AssistContext, tokens: s
   const denials = words.denials.map((denial) => normalizeComplaint(sheet, denial));
   const inferredPhase = inferPhase(context, [...chips.goodPhases, ...words.goodPhases]);
 
-  const reported = [...chips.complaints, ...words.complaints]
-    .filter((complaint) => !isCondition(complaint))
-    .map((complaint) => normalizeComplaint(sheet, complaint, inferredPhase))
-    .filter(
-      (complaint) => !denials.some((denial) => denial.phase === complaint.phase && isCoveredBy(complaint, denial)),
-    );
   // A client may send the readings among the values.
   const readings = { ...context.values, ...context.readings };
   const findings = [
-    // The driver's word on balance outranks the pyrometer.
-    ...(reported.length === 0 ? listBalanceFindings(sheet, readings) : []),
     ...listEngineFindings(sheet, readings, tokens),
     ...listSagFindings(sheet, tokens),
     ...listTemperatureFindings(sheet, readings, tokens),
     ...listPressureFindings(sheet, readings, tokens),
   ];
 
+  const named = [...chips.complaints, ...words.complaints].filter((complaint) => !isCondition(complaint));
+  const isUnderstood = named.length + denials.length + findings.length > 0;
+  const reported = (isUnderstood ? named : parseCues(tokens, sheet.discipline))
+    .map((complaint) => normalizeComplaint(sheet, complaint, inferredPhase))
+    .filter(
+      (complaint) => !denials.some((denial) => denial.phase === complaint.phase && isCoveredBy(complaint, denial)),
+    );
+  // The driver's word on balance outranks the pyrometer.
+  const balanceFindings = reported.length === 0 ? listBalanceFindings(sheet, readings) : [];
+
   return {
-    complaints: removeRepeats([...reported, ...findings]),
-    conditions: listConditions(sheet, context, words.complaints.filter(isCondition)),
+    complaints: removeRepeats([...reported, ...balanceFindings, ...findings]),
+    conditions: listConditions(sheet, context, tokens, words.complaints.filter(isCondition)),
   };
 }

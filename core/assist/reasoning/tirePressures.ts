@@ -3,14 +3,19 @@ import type { Discipline } from '../../templates/catalog';
 import { findField } from '../../templates/fields';
 import { formatValue } from '../../units/format';
 import { getScale } from '../../units/preferences';
-import { convertFromStored, convertToStored } from '../../units/units';
-import { findHotPressure } from '../language/measurements';
+import { convertFromStored, convertToStored, roundToDecimals } from '../../units/units';
+import { findHotPressure, findPressureGain } from '../language/measurements';
 import { AXLES, describeTire, getAxle, WHEELS, type Complaint, type Position } from '../symptoms';
 import type { Sheet } from './sheet';
 
 const TARGET_TOLERANCE_KPA = convertToStored(0.75, 'psi');
 /** A larger gain from cold to hot means that the tire is overheating. */
-const MAX_GAIN_PSI: Partial<Record<Discipline, number>> = { kart: 4, road_course: 11, motorcycle: 9 };
+const MAX_GAIN_PSI: Partial<Record<Discipline, number>> = {
+  kart: 4,
+  road_course: 11,
+  motorcycle: 9,
+  pavement_oval: 14,
+};
 
 function judgePressure(sheet: Sheet, readings: SetupValues, position: Position): Complaint[] {
   const field = findField(sheet.template, `cold_pressure_${position}`);
@@ -45,13 +50,26 @@ function judgePressure(sheet: Sheet, readings: SetupValues, position: Position):
   ];
 }
 
-export function listPressureFindings(sheet: Sheet, readings: SetupValues, tokens: string[]): Complaint[] {
-  const findings = [...WHEELS, ...AXLES].flatMap((position) => judgePressure(sheet, readings, position));
+function judgeTypedPressure(sheet: Sheet, tokens: string[]): Complaint[] {
   const typed = findHotPressure(tokens);
-  if (!typed || typed.hot === typed.target) return findings;
-  const observation = `The hot pressure is ${typed.hot} against a target of ${typed.target}.`;
+  if (typed && typed.hot !== typed.target) {
+    const observation = `The hot pressure is ${typed.hot} against a target of ${typed.target}.`;
+    return [
+      { symptom: typed.hot > typed.target ? 'pressureHigh' : 'pressureLow', position: typed.position, observation },
+    ];
+  }
+  const { gain = 0, position } = findPressureGain(tokens) ?? {};
+  if (gain <= (MAX_GAIN_PSI[sheet.discipline] ?? Infinity)) return [];
   return [
-    ...findings,
-    { symptom: typed.hot > typed.target ? 'pressureHigh' : 'pressureLow', position: typed.position, observation },
+    {
+      symptom: 'tireHot',
+      position,
+      observation: `The ${describeTire(position)} gains ${roundToDecimals(gain, 2)} psi in a run.`,
+    },
   ];
+}
+
+export function listPressureFindings(sheet: Sheet, readings: SetupValues, tokens: string[]): Complaint[] {
+  const measured = [...WHEELS, ...AXLES].flatMap((position) => judgePressure(sheet, readings, position));
+  return [...measured, ...judgeTypedPressure(sheet, tokens)];
 }

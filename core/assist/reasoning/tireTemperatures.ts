@@ -62,7 +62,8 @@ export function listBalanceFindings(sheet: Sheet, readings: SetupValues): Compla
 function judgeTypedTread(sheet: Sheet, tokens: string[]): Complaint[] {
   const typed = findTreadTemperatures(tokens);
   if (!typed) return [];
-  const convert = (degrees: number) => convertTypedTemperature(sheet, degrees, Math.max(typed.inner, typed.outer));
+  const convert = (degrees: number) =>
+    convertTypedTemperature(sheet, tokens, degrees, Math.max(typed.inner, typed.outer));
   const middle = typed.middle === undefined ? undefined : convert(typed.middle);
   return judgeTread(sheet, { inner: convert(typed.inner), middle, outer: convert(typed.outer) }, typed.position);
 }

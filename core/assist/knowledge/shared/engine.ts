@@ -36,6 +36,23 @@ export const ENGINE_LEVERS: Lever[] = [
     },
   },
   {
+    terms: '(low speed|low|bottom end) needle, pilot jet?, air screw',
+    steps: [{ low_speed_needle: 1 }, { pilot_jet: 2 }, { air_screw: -1 }],
+    minutes: 3,
+    more: {
+      change: 'Richen the low-speed mixture',
+      reason: 'More fuel at small throttle openings fills the hole as the throttle opens.',
+      sideEffect: 'Too rich loads up at idle.',
+      helps: { leanLow: 10, lean: 5 },
+    },
+    less: {
+      change: 'Lean the low-speed mixture',
+      reason: 'Less fuel collects in the engine at small throttle openings.',
+      sideEffect: 'Too lean hesitates, and the idle hangs.',
+      helps: { richLow: 10, rich: 5 },
+    },
+  },
+  {
     terms: 'needle? clip',
     steps: [{ needle_clip: 1 }],
     minutes: 8,
@@ -43,13 +60,13 @@ export const ENGINE_LEVERS: Lever[] = [
       change: 'Richen the needle: clip down a groove',
       reason: 'The needle sits higher and passes more fuel at part throttle.',
       sideEffect: 'May burble in the midrange.',
-      helps: { lean: 6, denseAir: 5 },
+      helps: { lean: 6, leanLow: 7, denseAir: 5 },
     },
     less: {
       change: 'Lean the needle: clip up a groove',
       reason: 'The needle sits lower and passes less fuel at part throttle.',
       sideEffect: 'May hesitate on pickup.',
-      helps: { rich: 6, thinAir: 5 },
+      helps: { rich: 6, richLow: 7, thinAir: 5 },
     },
   },
   {
@@ -77,7 +94,7 @@ export const ENGINE_LEVERS: Lever[] = [
       change: 'Add tape to the radiator opening',
       reason: 'Less air through the core keeps the engine up to temperature.',
       sideEffect: 'Watch the water temperature in traffic.',
-      helps: { coldWeather: 4 },
+      helps: { engineCold: 10, coldWeather: 4 },
     },
     less: {
       change: 'Take tape off the radiator opening',

@@ -20,7 +20,7 @@ export const RC_LEVERS: Lever[] = [
       change: 'Add drag brake',
       reason: 'Lifting moves more weight onto the front tires.',
       sideEffect: 'The rear can step out off power.',
-      helps: { tight: [8, 0, 0] },
+      helps: { tight: [8, 0, 0], weakBrakes: 7 },
     },
     less: {
       change: 'Take out drag brake',
@@ -37,7 +37,7 @@ export const RC_LEVERS: Lever[] = [
       change: 'Turn the brake endpoint up',
       reason: 'Full trigger brakes harder.',
       sideEffect: 'The tires lock more easily.',
-      helps: {},
+      helps: { weakBrakes: 10 },
     },
     less: {
       change: 'Turn the brake endpoint down',

@@ -10,7 +10,7 @@ export const PHASE_LEXICON = compileLexicon<CornerPhase[]>([
     `(slick|dry|fall|go|drop|blow|take|cool|show|bounce|burn|shut|first|deflect|scrub|lift|let|back) off,
     off of? (ground|jump|line|road|pace|track|camber|limiter|warmer|brake|pipe|BUMP|GAS),
     (center|middle) (diff|spring|shock|of (TIRE|race|run|day|straight|stroke|track|gravity)), roll center,
-    mid (stroke|race|range|season|motor|pack)`,
+    mid (stroke|race|range|season|motor|pack|straight|stint|run), halfway (down|through (race|run|main|feature))`,
   ],
   [
     ['entry'],
@@ -62,7 +62,7 @@ export const SPEED_LEXICON = compileLexicon<CornerSpeed[]>([
   [[], '(high|low) speed (compression|damping|bump|rebound)'],
   [
     ['fast'],
-    '(high|higher) speed, (fast|faster|fastest|quick) ~ (corner|sweeper|stuff|section|kink|one|esses|straight), at speed, flat out, (fourth|fifth|sixth|top) gear, aero',
+    '(high|higher) speed, (fast|faster|fastest|quick) ~ (corner|sweeper|stuff|section|kink|one|esses|straight), at speed, flat out, (fourth|fifth|sixth|top) gear (corner|sweeper)?, aero',
   ],
   [
     ['slow'],
