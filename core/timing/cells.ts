@@ -4,7 +4,7 @@ import { LAP_WORD, normalizeHeading } from './headings';
 
 const MAX_VALUE_LENGTH = 48;
 /** A position before the time (`2/17.64`, `(1) 38.245`), a pit or best-lap mark, or a spreadsheet's text guard. */
-const TIME_PREFIX = /^(?:\d{1,2}\/ ?(?=\d+[.,]\d+$)|[([]P?\d+[)\]] ?|(?:pit|p) ?|[*★•'(]+ ?|=")/i;
+const TIME_PREFIX = /^(?:\d{1,2}\/ ?(?=(?:0?[0-2]:)?\d+[.,]\d+$)|[([]P?\d+[)\]] ?|(?:pit|p) ?|[*★•'(]+ ?|=")/i;
 /** A position or pace after the time (`21.090 (P3)`, `17.42/2`, `17.42 18/5:13.5`), or a mark. */
 const TIME_SUFFIX = /(?: ?[([]P?\d+[)\]]|\/\d{1,2}| \d+\/[\d:.]+| ?(?:pit|in|out|best|[ps]b|fl|[pb*★•)]+))$/i;
 const LAP_NUMBER = new RegExp(`^(?:${LAP_WORD}|pit|[lp#*'])?[ .#_]{0,2}(\\d{1,5})(?:[.,]0+)? ?[.:)p*]?$`, 'i');

@@ -36,8 +36,8 @@ const ROLE_SOURCES: [ColumnRole, string][] = [
   ['position', 'p|pl|pos|position|posicion|place|rank|rnk|platz|clt|fin|finish'],
   ['index', '#'],
   ['car', `(?:car|kart|bike|start|st|race|vehicle|${PERSON_WORD})?(?:${NUMBER_WORD})|car|kart|bike|bib|dorsal`],
-  ['name', `(?:${PERSON_WORD})(?:name|id|code)?|(?:${PERSON_WORD})?(?:first|second|last|full|sur)?name`],
-  ['name', 'nom|nome|nombre|naam|team|equipe|equipo'],
+  ['name', `(?:${PERSON_WORD})(?:s|name|id|code)?|(?:${PERSON_WORD})?(?:first|second|last|full|sur)?name`],
+  ['name', 'nom|nome|nombre|naam|team(?:name)?|equipe|equipo'],
   ['transponder', `(?:transponder|tx|chip)(?:${NUMBER_WORD}|id)?`],
   ['session', `(?:session|heat|race|run|event|round)(?:${NUMBER_WORD}|name|id|type)?`],
   ['other', '(?:s|t|i|im|int|sec|sect)\\d.*|.*(?:sector|secteur|sektor|settore|split|partiel|parcial|strip).*'],
@@ -52,7 +52,7 @@ export function normalizeHeading(text: string): string {
     .slice(0, MAX_HEADING_LENGTH)
     .toLowerCase()
     .normalize('NFD')
-    .replace(/\(.*?\)|\[.*?\]|[^\p{L}\d#]|º/gu, '');
+    .replace(/\(.*?\)|\[.*?\]|\|.*|[^\p{L}\d#]|º/gu, '');
 }
 
 export function classifyHeading(text: string): ColumnRole | null {

@@ -31,6 +31,24 @@ describe('one competitor', () => {
         '2  Bo  3  47.233',
       ],
     ],
+    [
+      'a list under a board with unknown headings',
+      [
+        'Pos.\tQuién\tV.\tM. V.',
+        '1\tAna Diaz\t4\t46.702',
+        'V.\tAna Diaz',
+        '\tTB 29',
+        '1\t48.320',
+        '2\t46.915',
+        '3\t46.702',
+        '4\t46.788',
+      ],
+    ],
+    [
+      'an unknown heading beside a clock in whole seconds',
+      ['Lap,Time of Day,Xyz', '1,15:40:41,48.320', '2,15:41:28,46.915', '3,15:42:14,46.702', '4,15:43:01,46.788'],
+    ],
+    ['a list that wraps across', ['Lap 1,48.320,Lap 2,46.915,Lap 3,46.702', 'Lap 4,46.788']],
     ['one line of times', ['48.320, 46.915, 46.702, 46.788']],
     ['a numbered list', ['1. 48.320', '2. 46.915', '3. 46.702', '4. 46.788']],
     ['labelled laps', ['Lap 1: 48.320 (P6)', 'Lap 2: 46.915 (P4)', 'Lap 3: 46.702 (P3)', 'Lap 4: 46.788 (P3)']],
@@ -390,6 +408,18 @@ describe('several competitors', () => {
       expect(await readRuns('Ana Diaz', '48.320', '46.915', name, '49.107', '47.560')).toEqual(expected);
     },
   );
+
+  test('a second block with one driver belongs to that driver', async () => {
+    const runs = await readRuns('#Nr.,Ana,Bo', '1,48.320,49.107', '2,46.915,47.560', '#Nr.,Cy', '1,50.100', '2,49.200');
+
+    expect(runs[2]).toEqual(['Cy', [50100, 49200]]);
+  });
+
+  test('a position may precede a time of over a minute', async () => {
+    const runs = await readRuns('Lap,Ana,Bo', '1,4/51.39,9/56.46', '2,7/47.91,5/1:04.32');
+
+    expect(runs[1]).toEqual(['Bo', [56460, 64320]]);
+  });
 
   test('sessions of one competitor are separate runs', async () => {
     expect(

@@ -10,7 +10,7 @@ import { readLapRows } from './shapes/lapRows';
 import { readCommentLaps, readMarkerLaps } from './shapes/markers';
 import { readSampleLaps } from './shapes/sampleLog';
 import { readStandings } from './shapes/standings';
-import { expandNumberedTimes, foldSingleColumn, stackNumberedTimes, trimGrid } from './tables/reshapeGrid';
+import { reshapeLists, trimGrid } from './tables/reshapeGrid';
 import { splitTables, type Table } from './tables/splitTables';
 import { unwrapTable } from './tables/unwrapTable';
 
@@ -38,7 +38,7 @@ function readTable(table: Table): TableReading {
 
 /** Completes a label that is only a car number from the results board above the laps. */
 function nameRun(run: Run, standings: readonly Standing[]): Run {
-  if (!/^\d+$/.test(run.label)) return run;
+  if (!/^#? ?\d+$/.test(run.label)) return run;
   const labels = standings.slice(0, MAX_BOARD_LOOKUP_ROWS).map((standing) => standing.label);
   return { ...run, label: labels[findCompetitorIndex(labels, run.label)] ?? run.label };
 }
@@ -79,7 +79,7 @@ export function readRunsFromGrid(sourceGrid: Grid): TimingReading {
   const loggerLaps = readMarkerLaps(grid) ?? readCommentLaps(grid) ?? readSampleLaps(grid);
   if (loggerLaps) return { runs: validateRuns([{ label: '', laps: loggerLaps }]), standings: [], timeColumns: [] };
 
-  const allReadings = splitTables(expandNumberedTimes(stackNumberedTimes(foldSingleColumn(grid)))).map(readTable);
+  const allReadings = splitTables(reshapeLists(grid)).map(readTable);
   // A stray time in a title or a status bar is not a run when the grid holds a real table.
   const isSubstantial = (reading: TableReading) =>
     reading.standings.length > 0 || countLaps(reading) > (reading.hasHeader ? 1 : 2);

@@ -2,7 +2,12 @@ import type { CropBox } from '@crossweight/core/timing/cropBox';
 import { TimingError } from '@crossweight/core/timing/failures';
 import { MAX_IMAGE_PIXELS } from '@crossweight/core/timing/limits';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { readUriBytes } from './uriBytes';
 
 const MAX_SCAN_SIDE = 1600;
@@ -30,6 +35,12 @@ function throwPickerError(cause: unknown): never {
   return throwCorruptImage(cause);
 }
 
+function validatePhoto({ uri, width, height }: Photo): Photo {
+  if (width <= 0 || height <= 0) throw new TimingError('corrupt_image');
+  if (width * height > MAX_IMAGE_PIXELS) throw new TimingError('image_too_large');
+  return { uri, width, height };
+}
+
 /** Resolves to `null` when cancelled. The system photo picker needs no permission; the camera does. */
 export async function pickPhoto(source: PhotoSource): Promise<Photo | null> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
@@ -37,11 +48,14 @@ export async function pickPhoto(source: PhotoSource): Promise<Photo | null> {
   }
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const asset = (await launchPicker({ mediaTypes: ['images'], quality: 1 }).catch(throwPickerError)).assets?.[0];
-  if (!asset) return null;
-  const { uri, width, height } = asset;
-  if (width <= 0 || height <= 0) throw new TimingError('corrupt_image');
-  if (width * height > MAX_IMAGE_PIXELS) throw new TimingError('image_too_large');
-  return { uri, width, height };
+  return asset ? validatePhoto(asset) : null;
+}
+
+/** Android may destroy the app behind the camera. The photo is then delivered here, once. */
+export async function recoverPendingPhoto(): Promise<Photo | null> {
+  const result = await getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset ? validatePhoto(asset) : null;
 }
 
 export async function rotatePhoto({ uri }: Photo): Promise<Photo> {

@@ -2,10 +2,17 @@ import type { CropBox } from '@crossweight/core/timing/cropBox';
 import { TimingError, type TimingFailureCode } from '@crossweight/core/timing/failures';
 import { MAX_FILE_BYTES } from '@crossweight/core/timing/limits';
 import { readTimingFile } from '@crossweight/core/timing/readTimingFile';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createUpload, type NewUpload } from '../db/timing/uploads';
 import { pickFile } from '../device/files';
-import { PhotoAccessError, pickPhoto, prepareScan, type Photo, type PhotoSource } from '../device/photos';
+import {
+  PhotoAccessError,
+  pickPhoto,
+  prepareScan,
+  recoverPendingPhoto,
+  type Photo,
+  type PhotoSource,
+} from '../device/photos';
 import { uploadFileStore } from '../device/uploadFileStore';
 import { useUploadStore } from '../stores/uploadStore';
 import { useAppNavigation } from './useAppNavigation';
@@ -21,6 +28,10 @@ export function useTimingImport(sessionId: string) {
   const [refusal, setRefusal] = useState<ImportRefusal | null>(null);
   const [readProgress, setReadProgress] = useState<number | null>(null);
   const [photo, setPhoto] = useState<Photo | null>(null);
+
+  useEffect(() => {
+    recoverPendingPhoto().then(setPhoto, () => setRefusal('corrupt_image'));
+  }, []);
 
   async function runStep(step: () => Promise<void>) {
     setRefusal(null);

@@ -26,6 +26,22 @@ function throwNetworkError(cause: unknown): never {
   throw new NetworkError('A request to /timing-uploads received no response.', { cause });
 }
 
+/** On Android, `arrayBuffer` resolves with a truncated body when the connection drops. Only the stream rejects. */
+async function readResponseBytes({ body }: Response): Promise<Uint8Array<ArrayBuffer>> {
+  const reader = body?.getReader();
+  const chunks: Uint8Array[] = [];
+  for (let result = await reader?.read(); result && !result.done; result = await reader?.read()) {
+    chunks.push(result.value);
+  }
+  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 export function createMediaClient({ baseUrl, getAuthorizationHeaders }: HttpClient): Media {
   const url = `${baseUrl}/timing-uploads`;
   return {
@@ -56,7 +72,7 @@ export function createMediaClient({ baseUrl, getAuthorizationHeaders }: HttpClie
         throwNetworkError,
       );
       if (!response.ok) return parseResponse<never>(response.status, await response.text());
-      return new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
+      return readResponseBytes(response).catch(throwNetworkError);
     },
   };
 }

@@ -22,7 +22,7 @@ function removePaceRows(rows: Row[]): Row[] {
   const lapRows = summaryIndex < 0 ? rows : rows.slice(0, summaryIndex);
   const evenRows = lapRows.filter((_, index) => index % 2 === 0);
   const oddTexts = lapRows.filter((_, index) => index % 2 === 1).flatMap(listFilledTexts);
-  const isPaceText = (text: string) => /^(?:\d+\/\d\d\.\d(?:$|\d{3}\/)|\d+\/\d+:|N\/A)/.test(text);
+  const isPaceText = (text: string) => /^(?:\d+\/\d\d\.\d(?:$|\d{3}\/)|\d+\/(?:[3-9]|[1-9]\d):|N\/A)/.test(text);
   const isDistinct =
     oddTexts.some((text) => text.includes('/0')) || !evenRows.flatMap(listFilledTexts).every(isPaceText);
   return oddTexts.length > 0 && oddTexts.every(isPaceText) && isDistinct ? evenRows : rows;

@@ -25,7 +25,10 @@ function buildTimeColumn(table: Table, blocks: LapBlock[], lapColumn: number, ca
   const { columnIndex, isDerived, times } = candidate;
   const numberColumn = table.roles.indexOf('lap');
   const hasUnreadNumbers = numberColumn !== columnIndex && table.rows.some((row) => row[numberColumn]?.doubt);
-  const runs = blocks.map(({ label, entries }, blockIndex) => {
+  const heading = getText(table.header, columnIndex);
+  const isDriverHeading = table.header.length === 2 && !table.roles[columnIndex];
+  const runs = blocks.map(({ label: blockLabel, entries }, blockIndex) => {
+    const label = blockLabel || (isDriverHeading ? heading : '');
     const rawLaps = entries.map(({ row, lapNumber }, index) => {
       const previousDoubt = isDerived ? entries[index - 1]?.row[columnIndex]?.doubt : undefined;
       const doubt = row[columnIndex]?.doubt ?? previousDoubt ?? row[lapColumn]?.doubt;
@@ -44,7 +47,7 @@ function buildTimeColumn(table: Table, blocks: LapBlock[], lapColumn: number, ca
       timedLaps.map((lap, index) => ({ ...lap, lapNumber: index + 1, doubt: lap.doubt ?? orderDoubt })),
     );
   });
-  return { heading: getText(table.header, columnIndex), runs };
+  return { heading, runs };
 }
 
 /** Reads a table with a row a lap. Returns one reading, several if the time column is ambiguous, or none. */

@@ -1,7 +1,7 @@
 import { isTimeText, parseLapNumber } from '../cells';
 import { getText, listColumnIndexes, listFilledTexts, type Cell, type Grid, type Row } from '../grid';
 import { classifyHeading, LAP_WORD } from '../headings';
-import { splitSegments } from '../sequences';
+import { calculateShare, splitSegments } from '../sequences';
 
 const NUMBERED_TIME = new RegExp(
   `^(?:(?:${LAP_WORD}|l) ?#?(\\d{1,4})(?: ?[:=)–-] ?|\\.? )|#?(\\d{1,3})(?:[:.)]? | ?[)–-] ?))(\\d.{2,40})$`,
@@ -16,7 +16,7 @@ function splitNumberedTime(cell: Cell | undefined): Row | null {
 }
 
 /** Gives each cell its own row where numbered times run across, as in `01-44.292  02-35.911`. */
-export function stackNumberedTimes(grid: Grid): Grid {
+function stackNumberedTimes(grid: Grid): Grid {
   return grid.flatMap((row) => {
     const getNumber = (cell?: Cell) => Number(splitNumberedTime(cell)?.[0]?.text);
     const isAcross = row.length > 1 && row.every((cell, index) => getNumber(cell) === getNumber(row[0]) + index);
@@ -24,8 +24,22 @@ export function stackNumberedTimes(grid: Grid): Grid {
   });
 }
 
+/** Gives each pair its own row where lap numbers and times alternate across, as in `1, 48.320, 2, 46.915`. */
+function stackLapPairs(grid: Grid): Grid {
+  const wideRows = grid.filter((row) => row.length >= 4 && isTimeText(getText(row, 1)));
+  const isAcross = (row: Row) => {
+    const firstNumber = parseLapNumber(getText(row, 0)) ?? NaN;
+    return row.every(({ text }, index) => index % 2 === 1 || parseLapNumber(text) === firstNumber + index / 2);
+  };
+  if (calculateShare(wideRows, isAcross) < 0.7) return grid;
+  const pairedRows = new Set(wideRows);
+  return grid.flatMap((row) =>
+    pairedRows.has(row) ? splitSegments(row, (_previous, _current, index) => index % 2 === 0) : [row],
+  );
+}
+
 /** Turns a column of cells such as `Lap 3: 21.090` into a lap column and a time column. */
-export function expandNumberedTimes(grid: Grid): Grid {
+function expandNumberedTimes(grid: Grid): Grid {
   const probeRows = grid.slice(0, 200);
   const columns = new Set(
     listColumnIndexes(probeRows).filter(
@@ -42,7 +56,7 @@ export function expandNumberedTimes(grid: Grid): Grid {
 }
 
 /** Rebuilds a table that was copied from a web page one cell a line, from the stride of its lap numbers. */
-export function foldSingleColumn(grid: Grid): Grid {
+function foldSingleColumn(grid: Grid): Grid {
   if (grid.some((row) => listFilledTexts(row).length > 2)) return grid;
   const cells = grid.map((row) => ({ ...row[0], text: listFilledTexts(row).join(' ') }));
   const startIndex = cells.findIndex((cell) => parseLapNumber(cell.text) === 1);
@@ -57,6 +71,11 @@ export function foldSingleColumn(grid: Grid): Grid {
     return splitSegments(tableCells, (_previous, _current, index) => index % stride === 0);
   }
   return grid;
+}
+
+/** Rewrites lists that are not laid out as tables into a lap column and a time column. */
+export function reshapeLists(grid: Grid): Grid {
+  return expandNumberedTimes(stackLapPairs(stackNumberedTimes(foldSingleColumn(grid))));
 }
 
 /** Removes blank rows, the empty columns to the left of all content, and each row's trailing empty cells. */

@@ -50,15 +50,17 @@ function isSameHeader(first: Row, second: Row): boolean {
   return listFilledTexts(first).join() === listFilledTexts(second).join();
 }
 
-/** A time under a heading such as "Driver" means that another table has begun. */
+/** Another table has begun where a time stands under a heading such as "Driver", or has moved under a name. */
 function isForeignRow(row: Row, table: Table): boolean {
-  return row.some(
-    ({ text }, index) =>
-      UNTIMED_ROLES.includes(table.roles[index] ?? null) &&
-      parseLapNumber(text) === null &&
-      isTimeText(text) &&
-      !isTimeText(getText(table.rows[0] ?? row, index)),
-  );
+  const firstRow = table.rows[0] ?? row;
+  const isMoved = () =>
+    hasTimeCell(firstRow) && firstRow.every(({ text }, index) => !isTimeText(text) || !getText(row, index));
+  return row.some(({ text }, index) => {
+    const role = table.roles[index] ?? null;
+    const isSuspect = UNTIMED_ROLES.includes(role) || (role === null && row.length < firstRow.length);
+    if (!isSuspect || !isTimeText(text) || parseLapNumber(text) !== null) return false;
+    return role ? !isTimeText(getText(firstRow, index)) : isWordText(getText(firstRow, index)) && isMoved();
+  });
 }
 
 /** True if `textRow` has a word, such as a driver's name, for each of several times in `row`. */
@@ -107,7 +109,9 @@ export function splitTables(grid: Grid): Table[] {
     }
     const isHeaderTentative = headerScore === 0 || (table.header.length === 1 && !hasValues);
     const textRow = isHeaderTentative ? getTrailingTextRow(table) : undefined;
-    if (isForeignRow(row, table) || (textRow && isNameHeader(textRow, row))) {
+    // The columns that did not fit follow in another block, which may hold a single driver.
+    const isNextBlock = table.header.length > 1 && hasValues && (parseLapNumber(getText(row, 0)) ?? Infinity) <= 1;
+    if (isForeignRow(row, table) || (textRow && (isNameHeader(textRow, row) || isNextBlock))) {
       startTable(undefined, getTrailingTextRow(table), 0);
     }
     table.rows.push(row);

@@ -76,10 +76,12 @@ function isSectorSum(row: Row, columnIndex: number): boolean {
 
 function hasSameTimes(first: TimeCandidate, second: TimeCandidate): boolean {
   const secondTimes = second.times.flat();
-  const differences = first.times.flat().map((timeMs, index) => (timeMs ?? NaN) - (secondTimes[index] ?? NaN));
-  return (
-    calculateShare(differences.filter(Number.isFinite), (value) => Math.abs(value) <= ROUNDING_TOLERANCE_MS) >= 0.7
+  const hasWholeSeconds = [first, second].some(({ times }) =>
+    times.flat().every((timeMs) => (timeMs ?? 0) % 1000 === 0),
   );
+  const toleranceMs = hasWholeSeconds ? 1000 : ROUNDING_TOLERANCE_MS;
+  const differences = first.times.flat().map((timeMs, index) => (timeMs ?? NaN) - (secondTimes[index] ?? NaN));
+  return calculateShare(differences.filter(Number.isFinite), (value) => Math.abs(value) <= toleranceMs) >= 0.7;
 }
 
 function listColumnCandidates(table: Table, blocks: readonly LapBlock[], columnIndex: number): TimeCandidate[] {
@@ -112,8 +114,9 @@ function isPlausible({ times, evidence }: TimeCandidate): boolean {
 function findUnheadedColumns(table: Table, rows: Row[], lapColumn: number): number[] {
   const columnIndexes = listColumnIndexes(rows).filter((index) => index !== lapColumn && !table.roles[index]);
   const hasWords =
-    table.header.length > 0 || rows.some((row) => row.some((cell) => /^\D/.test(cell.text) && isWordText(cell.text)));
-  if (lapColumn < 0 && hasWords) return [];
+    table.header.length > 0 ||
+    table.rows.some((row) => row.length > 1 && row.some((cell) => /^\D/.test(cell.text) && isWordText(cell.text)));
+  if (lapColumn < 0 && hasWords && listColumnIndexes(rows).length > 1) return [];
   const isBarePair = lapColumn >= 0 && table.header.length === 0 && columnIndexes.length === 1;
   const hasFractions = (index: number) => listColumnTexts(rows, index).some((text) => !/^\d+:\d\d$/.test(text));
   return columnIndexes.filter(

@@ -25,3 +25,9 @@ test('two runs share one time axis', () => {
 
   expect(series[0]!.bestPoint.y).toBeGreaterThan(series[1]!.bestPoint.y);
 });
+
+test('an in lap under 150% does not flatten a long run', () => {
+  const { timeTicks } = layOutLapChart([buildLaps([...Array(50).fill([54_100, 55_500]).flat(), 79_000])], WIDTH)!;
+
+  expect(timeTicks.map((tick) => tick.label)).toEqual(['54', '55', '56', '57']);
+});

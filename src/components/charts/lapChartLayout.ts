@@ -10,6 +10,7 @@ const PLOT_INSET = 12;
 const LABEL_CHARACTER_WIDTH = 7;
 const TIME_INTERVAL_COUNT = 3;
 const MIN_TIME_RANGE_MS = 150;
+const ON_SCALE_SHARE = 0.96;
 /** Dots closer together than this would merge into a thick line. */
 const MIN_DOT_SPACING = 9;
 const TIME_STEPS_MS = [50, 100, 200, 300, 500, 1e3, 2e3, 3e3, 5e3, 10e3, 20e3, 30e3, 60e3, 120e3, 300e3];
@@ -53,12 +54,20 @@ function listMultiples(step: number, min: number, max: number): number[] {
   return Array.from({ length: Math.floor(max / step) - first + 1 }, (_, index) => (first + index) * step);
 }
 
-function buildTimeAxis(times: number[]) {
-  const [fastestMs, slowestMs] = [Math.min(...times), Math.max(...times)];
+/** In a long run, a few in and out laps would flatten all the others, so they may run off the top. */
+function findSlowestOnScale(laps: readonly LapTime[]): number {
+  const times = Float64Array.from(laps, (lap) => lap.timeMs).sort();
+  const [fastestMs = 0] = times;
+  const typicalMs = times[Math.floor(times.length * ON_SCALE_SHARE)] ?? 0;
+  return Math.min(times[times.length - 1] ?? 0, typicalMs + (typicalMs - fastestMs) / 2);
+}
+
+function buildTimeAxis(fastestMs: number, slowestMs: number) {
   const stepMs = selectStep(TIME_STEPS_MS, Math.max(slowestMs - fastestMs, MIN_TIME_RANGE_MS) / TIME_INTERVAL_COUNT);
   const minMs = Math.floor(fastestMs / stepMs) * stepMs;
   const maxMs = Math.max(Math.ceil(slowestMs / stepMs) * stepMs, minMs + stepMs);
-  const getY = (timeMs: number) => PLOT_BOTTOM - ((timeMs - minMs) / (maxMs - minMs)) * (PLOT_BOTTOM - PLOT_TOP);
+  const getY = (timeMs: number) =>
+    Math.max(PLOT_TOP / 2, PLOT_BOTTOM - ((timeMs - minMs) / (maxMs - minMs)) * (PLOT_BOTTOM - PLOT_TOP));
   const decimalCount = ([0, 1] as const).find((count) => stepMs % 10 ** (3 - count) === 0) ?? 2;
   const ticks = listMultiples(stepMs, minMs, maxMs).map((timeMs) => ({
     position: getY(timeMs),
@@ -92,7 +101,11 @@ export function layOutLapChart(runs: readonly (readonly LapTime[])[], width: num
   const plottedTimes = plottedRuns.flat().map((lap) => lap.timeMs);
   if (plottedTimes.length === 0) return null;
 
-  const timeAxis = buildTimeAxis(plottedTimes);
+  const averages = statistics.map((runStatistics) => runStatistics?.averageMs ?? 0);
+  const timeAxis = buildTimeAxis(
+    Math.min(...plottedTimes),
+    Math.max(...plottedRuns.map(findSlowestOnScale), ...averages),
+  );
   const plotLeft = (Math.max(...timeAxis.ticks.map((tick) => tick.label.length)) + 0.5) * LABEL_CHARACTER_WIDTH;
   const lapAxis = buildLapAxis(
     runs.flat().map((lap) => lap.lapNumber),

@@ -25,7 +25,7 @@ interface LapDraftListProps {
 export function LapDraftList({ drafts, header, onChange, onSave }: LapDraftListProps) {
   const { t } = useTranslation('timing');
   const listRef = useRef<FlashListRef<LapDraft>>(null);
-  const [focusIndex, setFocusIndex] = useState<number | null>(null);
+  const [focusIndex, setFocusIndex] = useState(drafts.length === 1 && !drafts[0]?.timeText ? 0 : null);
   const [showsErrors, setShowsErrors] = useState(false);
   const errors = showsErrors ? parseLapDrafts(drafts).errors : null;
   const savedCount = drafts.filter(isSavedDraft).length;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
+import { FixedContent } from '../common/FixedContent';
 import { ListContent } from '../common/ListContent';
 import { ListRow } from '../common/ListRow';
 import { MessageView } from '../common/MessageView';
 import { Divider } from '../common/Panel';
 import { KeyboardScrollView } from '../common/ScrollContent';
 import { SearchField } from '../common/SearchField';
-import { Column } from '../common/Stack';
 
 const MIN_SEARCHABLE_COUNT = 9;
 
@@ -31,26 +31,26 @@ export function ReviewOptionList({ question, hint, options, onSelect }: OptionLi
     .map((option, index) => ({ ...option, index }))
     .filter(({ title }) => title.toLowerCase().includes(searchText.trim().toLowerCase()));
   return (
-    <ListContent
-      data={matches}
-      renderScrollComponent={KeyboardScrollView}
-      ItemSeparatorComponent={Divider}
-      ListHeaderComponent={
-        <Column>
-          <AppText variant="subtitle" role="heading">
-            {question}
-          </AppText>
-          <AppText color="muted">{hint}</AppText>
-          {options.length >= MIN_SEARCHABLE_COUNT && (
-            <SearchField label={t('review.search')} value={searchText} onChangeText={setSearchText} />
-          )}
-          <Divider />
-        </Column>
-      }
-      ListEmptyComponent={<MessageView icon="search" title={t('review.noMatch')} message={t('review.noMatchHint')} />}
-      renderItem={({ item }) => (
-        <ListRow title={item.title} subtitle={item.subtitle} onPress={() => onSelect(item.index)} />
-      )}
-    />
+    <>
+      <FixedContent>
+        <AppText variant="subtitle" role="heading">
+          {question}
+        </AppText>
+        <AppText color="muted">{hint}</AppText>
+        {options.length >= MIN_SEARCHABLE_COUNT && (
+          <SearchField label={t('review.search')} value={searchText} onChangeText={setSearchText} />
+        )}
+      </FixedContent>
+      <ListContent
+        key={searchText}
+        data={matches}
+        renderScrollComponent={KeyboardScrollView}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={<MessageView icon="search" title={t('review.noMatch')} message={t('review.noMatchHint')} />}
+        renderItem={({ item }) => (
+          <ListRow title={item.title} subtitle={item.subtitle} onPress={() => onSelect(item.index)} />
+        )}
+      />
+    </>
   );
 }

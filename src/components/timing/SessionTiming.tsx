@@ -16,6 +16,7 @@ import { Metric, MetricRow } from '../common/Metric';
 import { Panel } from '../common/Panel';
 import { PillButton } from '../common/PillButton';
 import { QueryView } from '../common/QueryView';
+import { ScrollContent } from '../common/ScrollContent';
 import { Column, Row } from '../common/Stack';
 import { BestLapHero } from './BestLapHero';
 import { GapBadge } from './GapBadge';
@@ -78,47 +79,57 @@ function TimingContent({
     );
   const hasResult = session.finishPosition !== null || session.lapsRun !== null;
 
-  const header = (
-    <Column gap="md" style={styles.header}>
+  const summary = (
+    <>
       {openUploads.length > 0 && <UploadList uploads={openUploads} />}
       {bestLapMs !== null && (
         <BestLapHero bestLapMs={bestLapMs}>
           {gap && <GapBadge gap={gap} referenceName={getSessionName(previousSession)} />}
         </BestLapHero>
       )}
-      {!statistics && hasResult && (
-        <Panel>
-          <MetricRow>
-            <Metric
-              label={t('result.finish')}
-              value={session.finishPosition && t('position', { position: session.finishPosition })}
-            />
-            <Metric label={t('result.lapsRun')} value={session.lapsRun} />
-          </MetricRow>
-        </Panel>
-      )}
-      {statistics ? (
-        <LapStatisticsPanel laps={laps} statistics={statistics} />
-      ) : (
+    </>
+  );
+
+  if (!statistics) {
+    return (
+      <ScrollContent tabIndex={0}>
+        {summary}
+        {hasResult && (
+          <Panel>
+            <MetricRow>
+              <Metric
+                label={t('result.finish')}
+                value={session.finishPosition && t('position', { position: session.finishPosition })}
+              />
+              <Metric label={t('result.lapsRun')} value={session.lapsRun} />
+            </MetricRow>
+          </Panel>
+        )}
         <MessageView
           icon="stopwatch-outline"
           title={t(bestLapMs === null ? 'overview.emptyTitle' : 'overview.bestOnlyTitle')}
           message={t('overview.emptyMessage', { vehicle: vehicle.name })}
         />
-      )}
-    </Column>
-  );
+      </ScrollContent>
+    );
+  }
 
   return (
     <ListContent
+      key={laps.length}
       data={laps}
       tabIndex={0}
       ItemSeparatorComponent={null}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.header}>
+          {summary}
+          <LapStatisticsPanel laps={laps} statistics={statistics} />
+        </Column>
+      }
       renderItem={({ item, index }) => (
         <LapListRow
           lap={item}
-          bestLapMs={bestLapMs ?? item.timeMs}
+          bestLapMs={statistics.bestLap.timeMs}
           isFirst={index === 0}
           isLast={index === laps.length - 1}
         />

@@ -53,13 +53,14 @@ function LapEditor({ session, laps, draft: storedDraft }: LapEditorData) {
   }
 
   async function saveLaps(editedLaps: Lap[]) {
-    const isConfirmed =
-      editedLaps.length > 0 ||
-      (await askConfirmation({
-        title: t('editor.removeTitle', { count: laps.length }),
-        confirmLabel: t('editor.remove'),
-      }));
-    if (!isConfirmed) return;
+    // A draft with fewer rows than the session has laps is older than an import or a sync.
+    const hasUnseenLaps = editedLaps.length === 0 || (draft !== null && draft.length < laps.length);
+    const action = editedLaps.length === 0 ? 'remove' : 'replace';
+    const confirmation = {
+      title: t(`editor.${action}Title`, { count: laps.length }),
+      confirmLabel: t(`editor.${action}`),
+    };
+    if (hasUnseenLaps && !(await askConfirmation(confirmation))) return;
     await runWrite(
       (transaction) => saveEditedLaps(transaction, session.id, editedLaps),
       () => returnToTiming(t('editor.saved', { count: editedLaps.length })),
