@@ -12,7 +12,7 @@ import { listAdvisableCandidates, rankCandidates } from './reasoning/ranking';
 import { createSheet } from './reasoning/sheet';
 import { promoteUndos } from './reasoning/undo';
 
-export const MAX_SUGGESTION_COUNT = 5;
+const MAX_SUGGESTION_COUNT = 5;
 
 /** A pure function: the same `context` and `history` always give the same advice. */
 export function createAdvice(context: AssistContext, history: PastSession[] = []): Advice {

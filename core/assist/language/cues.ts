@@ -49,7 +49,7 @@ const CUE_DEFINITIONS: [Term, ...string[]][] = [
     'pass, slow, slower, lose, pull, by, tow, draft, faster, leg',
   ],
   ['noDrive', 'GAS, exit, off, out of', 'traction, hook, forward, tire, grip'],
-  ['bogging', 'out of, off, exit, restart', 'pull, slow, lazy, leave, gap, dead, flat, soft, nothing, power'],
+  ['bogging', 'out of, off, exit, restart', 'pull, slow, lazy, leave, gap, dead, flat, soft, nothing'],
   ['bumps', '(?<!to|toward|exit)BUMP, seam, stutter'],
   ['loose', TROUBLE, `(rear|rr)${NOT_PRAISED}`],
   ['tight', TROUBLE, `(front|nose|rf)${NOT_PRAISED}`],

@@ -26,6 +26,8 @@ test.each<[string, Discipline, string, string[]]>([
   ['real words that resemble a symptom', 'dirt_oval', 'we might lose tonight, the light is not right', []],
   ['negation', 'pavement_oval', "it's not loose, it pushes in the middle", ['tight middle']],
   ['a complaint that no longer holds', 'dirt_oval', 'it was tight but now it is loose off', ['loose exit']],
+  ['a solved problem', 'kart', 'the hop is gone but it understeers mid corner', ['tight middle']],
+  ['a failed cure', 'dirt_oval', 'nothing has fixed the push on entry', ['tight entry']],
   ['a goal as its opposite complaint', 'dirt_oval', 'how do I tighten it up on entry?', ['loose entry']],
   ['a tendency as a complaint', 'dirt_oval', 'it tightens up in the middle', ['tight middle']],
   ['a side effect to avoid', 'pavement_oval', 'tight center, fix it without making it loose off', ['tight middle']],

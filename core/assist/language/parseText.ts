@@ -1,10 +1,10 @@
 import type { CornerPhase } from '../../records/feedback';
 import type { Discipline } from '../../templates/catalog';
-import { isBalanceSymptom, type Complaint } from '../symptoms';
+import { isBalanceSymptom, SYMPTOM_IDS, SYMPTOMS, type Complaint, type Position } from '../symptoms';
 import { findCue } from './cues';
+import { BALANCE_LEXICON } from './lexicon/balance';
 import { BARE_CONDITION_LEXICON, CONDITION_LEXICON } from './lexicon/conditions';
 import { DISCIPLINE_LEXICONS } from './lexicon/disciplines';
-import { HANDLING_LEXICON } from './lexicon/handling';
 import {
   IMPLIED_PHASE_LEXICON,
   MOTORCYCLE_POSITION_LEXICON,
@@ -13,6 +13,7 @@ import {
   SPEED_LEXICON,
   TURN_DIRECTION_LEXICON,
 } from './lexicon/qualifiers';
+import { RIDE_LEXICON } from './lexicon/ride';
 import type { Term } from './lexicon/terms';
 import { TIRE_AND_ENGINE_LEXICON } from './lexicon/tiresAndEngine';
 import { isDenied, resolveException, selectCurrentMentions, type Mention } from './mentions';
@@ -27,6 +28,9 @@ export interface ParsedText {
   goodPhases: CornerPhase[];
 }
 
+const CONDITION_TERMS = new Set(CONDITION_LEXICON.map(({ value }) => value));
+const LOCAL_TERMS = new Set<Term | undefined>(SYMPTOM_IDS.filter((symptom) => SYMPTOMS[symptom].isLocal));
+
 /** A balance that differs between left and right turns is a cross weight fault. */
 function convertToCrossWeight({ complaints, turnDirections }: Mention): Complaint[] {
   if (turnDirections.length !== 1) return complaints;
@@ -40,15 +44,25 @@ function listOrUnknown<Value>(values: Value[] = []): (Value | undefined)[] {
   return values.length > 0 ? values : [undefined];
 }
 
+/** "The fork is harsh and packs down" names its end once. */
+function inheritSolePosition(positions: Position[][], terms: Match<Term>[]): Position[][] {
+  const named = [...new Set(positions.filter((_, index) => terms[index]?.value !== 'fine').flat())];
+  return positions.map((own, index) =>
+    own.length === 0 && named.length === 1 && LOCAL_TERMS.has(terms[index]?.value) ? named : own,
+  );
+}
+
 function parseTerms(tokens: string[], matches: Match<Term>[], discipline: Discipline): ParsedText {
   const terms = matches.filter(({ value }) => value !== 'ignored');
-  const conditionTerms = new Set(CONDITION_LEXICON.map(({ value }) => value));
-  const vehicleTerms = terms.filter(({ value }) => !conditionTerms.has(value));
+  const vehicleTerms = terms.filter(({ value }) => !CONDITION_TERMS.has(value));
   const findQualifiers = <Value>(qualifierLexicon: Lexicon<Value[]>) =>
     attachQualifiers(tokens, vehicleTerms, findMatches(tokens, qualifierLexicon));
   const impliedPhases = findQualifiers(IMPLIED_PHASE_LEXICON);
   const phases = findQualifiers(PHASE_LEXICON).map((named, index) => (named.length > 0 ? named : impliedPhases[index]));
-  const positions = findQualifiers(discipline === 'motorcycle' ? MOTORCYCLE_POSITION_LEXICON : POSITION_LEXICON);
+  const positions = inheritSolePosition(
+    findQualifiers(discipline === 'motorcycle' ? MOTORCYCLE_POSITION_LEXICON : POSITION_LEXICON),
+    vehicleTerms,
+  );
   const speeds = findQualifiers(SPEED_LEXICON);
   const turnDirections = findQualifiers(TURN_DIRECTION_LEXICON);
 
@@ -85,7 +99,13 @@ function parseTerms(tokens: string[], matches: Match<Term>[], discipline: Discip
 
 export function parseComplaintText(tokens: string[], discipline: Discipline): ParsedText {
   const disciplineLexicon = DISCIPLINE_LEXICONS[discipline] ?? [];
-  const lexicon = [...disciplineLexicon, ...HANDLING_LEXICON, ...TIRE_AND_ENGINE_LEXICON, ...CONDITION_LEXICON];
+  const lexicon = [
+    ...disciplineLexicon,
+    ...BALANCE_LEXICON,
+    ...RIDE_LEXICON,
+    ...TIRE_AND_ENGINE_LEXICON,
+    ...CONDITION_LEXICON,
+  ];
   return parseTerms(tokens, findMatches(tokens, lexicon), discipline);
 }
 
@@ -97,7 +117,7 @@ export function parseConditionsText(tokens: string[], discipline: Discipline): C
 /** A second reading by loosely ordered key words, for a text in which `parseComplaintText` finds nothing. */
 export function parseCues(tokens: string[], discipline: Discipline): Complaint[] {
   // Praise stays a term, so that it keeps its phase: "needs more initial, exit is fine".
-  const praise = findMatches(tokens, HANDLING_LEXICON).filter(({ value }) => value === 'fine');
+  const praise = findMatches(tokens, BALANCE_LEXICON).filter(({ value }) => value === 'fine');
   const terms = [...praise, ...findCue(tokens)].sort((first, second) => first.start - second.start);
   return parseTerms(tokens, terms, discipline).complaints;
 }

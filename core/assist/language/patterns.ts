@@ -3,8 +3,8 @@ import { STOP_WORD_STEMS } from './tokenize';
 
 /** Upper-case names that a pattern can use for a set of synonyms. */
 const MACROS: Record<string, string> = {
-  LACK: '(no|not find?|lack|lose|poor|bad|terrible|weak|low|less|limited|(need|want) (more|better|extra)?|(find|gain|add|increase|improve|give) more?|(for|to|how) (more|better)|^more|struggle (for|with)|run out of|down on)',
-  EXCESS: '(too much|too many|excess|excessive|(need|want) less|reduce)',
+  LACK: '(no|not find?|lack|lose|poor|bad|terrible|weak|less|limited|(need|want) (more|better|extra)?|(find|gain|add|increase|improve|give) more?|(for|to|how) (more|better)|struggle (for|with)|run out of|down on)',
+  EXCESS: '(too much|too many|excess|excessive|(need|want) less|reduce|decrease|lessen|tone down|take away)',
   GRIP: '(grip|traction|bite|adhesion)',
   GAS: '(gas|throttle|power|pedal|trigger|accelerator)',
   HOT: '(hot|hotter|hottest|warmer|overheat|cook|burn|wear|chew|blister|feather|cord|shred|eat|scrub|scuff|destroy|bald|higher|highest)',

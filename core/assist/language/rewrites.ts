@@ -1,4 +1,6 @@
-type Rewrite = [pattern: RegExp, replacement: string];
+import { GOAL_REWRITES } from './goalRewrites';
+
+export type Rewrite = [pattern: RegExp, replacement: string];
 
 /** Applied before spelling correction, so that every word stands between spaces. */
 export const PUNCTUATION_REWRITES: Rewrite[] = [
@@ -16,16 +18,9 @@ export const PUNCTUATION_REWRITES: Rewrite[] = [
   [/\b(go|com|gett|push|slid|spinn|hopp|turn|roll|plow|bounc|slick|dry|brak|bogg|hook|runn|stepp|wash)in\b/g, '$1ing'],
 ];
 
-const VEHICLE = '(?:it|her|him|(?:the|my|this|our) (?:\\w+ )?(?:car|kart|bike|buggy|truck|chassis|thing|sprint|mod))';
-const GOAL_OBJECT = `(?: ${VEHICLE}(?: up)?| up(?: ${VEHICLE})?|(?= (?:on|in|off|(?:the |my )?(?:corner|entry|exit|middle|center))\\b))`;
-const AFTER_GOAL_WORD =
-  '(?<!(?:wants|tends?|starts|started|seems|begins|likes|tries|going) to |(?:it|car|kart) (?:will|would) )' +
-  '(?<=^|[.,] |(?:to|will|would|help|please|gotta|should|can|must) |(?:do|can|should|could|would|help) (?:i|we|you|me|us) )';
-
-/** Resolves ambiguities that depend on articles and inflections, which tokenizing then discards. */
-export const PHRASE_REWRITES: Rewrite[] = [
+/** Reduces negations to `not`, `no` and `lack`, and removes side effects that the racer only wants to avoid. */
+const NEGATION_REWRITES: Rewrite[] = [
   [/\b(?:cant|cannot) ([^.,]{1,60}) without\b/g, '$1 ,'],
-  // A side effect that the racer wants to avoid is not a complaint.
   [
     /\b(?:without (?:hurt|mak|los|giv|kill|sacrific|upsett|affect|add|caus)ing|dont want (?:it|to (?:make|lose|hurt|get|end)))\b[^.,]*/g,
     '',
@@ -37,6 +32,10 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\b(?:trouble|difficulty|a hard time|problems?) (?=\w+ing\b)/g, 'not '],
   [/\b(?:zero|without|not any|not much|very little|next to no)\b/g, 'no'],
   [/\b(?:too little|not enough|insufficient|short (?:on|of)|lack of|loss of|not have enough)\b/g, 'lack'],
+];
+
+/** Confused words, British spellings and compounds. */
+const VARIANT_REWRITES: Rewrite[] = [
   [/\bto (loose|tight|free|much|stiff|soft|hot|low|high)\b/g, 'too $1'],
   [/\b(is|its|too|really|real|bit|little|very|way|super|gets?|getting|snaps?|breaks?|still|cars?) lose\b/g, '$1 loose'],
   [/\blose (?=in\b|on\b|off\b|at\b|going|getting|coming|entry|exit|mid|through|out of|under)/g, 'loose '],
@@ -51,6 +50,11 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\b(side|forward)bite\b/g, '$1 bite'],
   [/\bmid(corner|turn)\b/g, 'mid corner'],
   [/\bturnin\b/g, 'turn in'],
+  [/\bstink ?bug\w*/g, 'stinkbug'],
+];
+
+/** Wheels, ends, corners and phases. "Turn", "in" and "back" each have several meanings. */
+const LOCATION_REWRITES: Rewrite[] = [
   [/\b(?:left front|front left)\b/g, 'lf'],
   [/\b(?:right front|front right)\b/g, 'rf'],
   [/\b(?:left rear|rear left)\b/g, 'lr'],
@@ -72,6 +76,23 @@ export const PHRASE_REWRITES: Rewrite[] = [
     '$1 entry',
   ],
   [/\b(loose|tight|free|good|fine|great|ok|and) out(?= [.,]| and| but| ?$)/g, '$1 exit'],
+  [/\bt(\d+)\b/g, 'corner'],
+  [/\b[456] th (?=gear)/g, 'top '],
+  [/\b(?:1 st|2 nd) (?=gear)/g, 'second '],
+  [/\b(?:above|over) \d{2,3} (?:mph|kph|km h|kmh)\b/g, 'high speed'],
+  [/\b(?:the|my) way out\b/g, 'exit'],
+  [
+    /\b(?:as soon as|the moment|the second|the instant|when) (?:i|he|she|we|you) (?:first )?(?:turn|steer|touch)s?(?: the wheel)?(?! left| right)\b/g,
+    'entry',
+  ],
+  [
+    /\b(?:(?:get|gets|getting|got|back|stand|step|stomp|jump|roll|hard) (?:back )?(?:on|in|into) it|(?:mat|floor|gas|gun|punch|hammer|nail|pin|twist|stab) it)\b/g,
+    'on gas',
+  ],
+];
+
+/** Words that stemming would merge with another: "slicks" with "slick", "bottoms" with "the bottom". */
+const SLANG_REWRITES: Rewrite[] = [
   [/\b(?:to bike|biking|bikes? up|biked|(?<=(?:it|car|kart|she|and) )bikes)\b/g, 'bicycle'],
   [/\ba (?:lot|ton)\b(?! of)/g, 'too much'],
   [/\bbottom(?:ing|s|ed)\b(?! out)/g, 'bottom out'],
@@ -79,15 +100,6 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [
     /\b(?:no|lack\w*|poor|need more) (?:front (?:feel|feedback|confidence)|(?:feel|feedback) (?:from|in) the front)\b/g,
     'front vague',
-  ],
-  [/\bstink ?bug\w*/g, 'stinkbug'],
-  [
-    /\b(?:(?:get|gets|getting|got|back|stand|step|stomp|jump|roll|hard) (?:back )?(?:on|in|into) it|(?:mat|floor|gas|gun|punch|hammer|nail|pin|twist|stab) it)\b/g,
-    'on gas',
-  ],
-  [
-    /\b(?:as soon as|the moment|the second|the instant|when) (?:i|he|she|we|you) (?:first )?(?:turn|steer|touch)s?(?: the wheel)?(?! left| right)\b/g,
-    'entry',
   ],
   [/\b(?:wets|inters|(?:wet|rain) tires)\b/g, 'tire'],
   [/\bslicks\b(?! off| over| up)|\bslick tires?\b/g, 'tire'],
@@ -98,45 +110,46 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\b(?:more|increas(?:e|ing)|add(?:ing)?)(?: the| my)?(?: race| rider)? sag\b/g, 'less preload'],
   [/\b(?:less|(?:reduc|decreas)(?:e|ing))(?: the| my)?(?: race| rider)? sag\b/g, 'more preload'],
   [/(^|\. )(?:does|will|would|do i|can i) (?=more|less|add|raise|lower|go|\w+ing\b|an? \w+er\b)/g, '$1should '],
+  [/\bnoses (?!down|dive|up (?:off|over|in))/g, 'front '],
+  [/\bnot keep the (?:front|nose)(?: wheels?| tires?)? (?:down|on the ground)\b/g, 'wheelie'],
+];
+
+/** Problems that are solved, and conditions for which the vehicle was once set up. */
+const PAST_REWRITES: Rewrite[] = [
   [
-    /\b(?:fixed|cured|solved|sorted|eliminated|dial+ed out|tuned out|got rid of)(?: the| my| our| that)(?: entry| exit| mid corner| center)?\b/g,
+    /(?<!not |nothing |nothing has )\b(?:fixed|cured|solved|sorted|eliminated|dial+ed out|tuned out|got rid of)(?: the| my| our| that)(?: entry| exit| mid corner| center)?\b/g,
     'no',
   ],
   [
     /\b(?:is|has|are|was) (?:now |all |mostly )?(?:gone(?! (?:loose|tight|free|slick|off|soft|greasy|down|up|dry|cold|black))|fixed|cured|sorted|solved)\b|\bwent away\b/g,
     'resolved',
   ],
-  [/\bnoses (?!down|dive|up (?:off|over|in))/g, 'front '],
-  [/\bt(\d+)\b/g, 'corner'],
-  [/\b[456] th (?=gear)/g, 'top '],
-  [/\b(?:1 st|2 nd) (?=gear)/g, 'second '],
-  [/\bnot keep the (?:front|nose)(?: wheels?| tires?)? (?:down|on the ground)\b/g, 'wheelie'],
   [/(?<=s) gone(?= but| and| now| [.,])/g, ' resolved'],
-  [/\b(?:set|tuned|jetted|built|geared)(?: it)?(?: up)? (?:in|for|at) [^.,]{1,30}(?=,| and | but )/g, 'was'],
-  [/\b(?:above|over) \d{2,3} (?:mph|kph|km h|kmh)\b/g, 'high speed'],
+  [/\b(?:set(?: it)? up|(?:tuned|jetted|geared)(?: it)?) (?:in|for|at) [^.,]{1,30}(?=,| and | but )/g, 'was'],
   [
     /(?<=\b(?:still|weeks|on|running|with) (?:\w+ ){0,2})(?:slick|tacky|heavy|wet|rain|sand|mud|hardpack|carpet)(?: track)? set ?up/g,
     'setup',
   ],
-  [/\b(?:the|my) way out\b/g, 'exit'],
-  // "Help me tighten it up" reports a loose car; "it tightens up" reports a tight one.
-  [new RegExp(`${AFTER_GOAL_WORD}\\b(?:tighten|(?<=to |i |we )snug)${GOAL_OBJECT}`, 'g'), 'loose'],
-  [new RegExp(`${AFTER_GOAL_WORD}\\b(?:loosen|(?<=to |i |we |me |will |would )free)${GOAL_OBJECT}`, 'g'), 'tight'],
-  [
-    new RegExp(`\\bfree ${VEHICLE} up\\b|\\bneeds? (?:to be )?(?:freed|freeing|loosened|loosening)(?: up)?`, 'g'),
-    'tight',
-  ],
-  [/\bneeds? (?:to be )?(?:tightened|tightening|snugged|snugging)(?: up)?/g, 'loose'],
-  [new RegExp(`\\b(?:make|needs?|want)(?: ${VEHICLE})?(?: to be)?(?: a (?:bit|little))? tighter`, 'g'), 'loose'],
-  [
-    new RegExp(`\\b(?:make|needs?|want)(?: ${VEHICLE})?(?: to be)?(?: a (?:bit|little))? (?:looser|freer)`, 'g'),
-    'tight',
-  ],
   [/\b(?:i|we|ive|weve) (?:tightened|loosened|freed)\b/g, 'changed'],
+  [/\b(?:used to|earlier|yesterday|previously)\b/g, 'was'],
+];
+
+/** Applied last, because the other rewrites depend on these words. */
+const FILLER_REWRITES: Rewrite[] = [
   [/\b(?:wants?|wanted|wanting|tends?|tendency|tries|trying|starts?|started|starting|begins?|likes?|seems?) to\b/g, ''],
   [/\b(?:kind|sort|lots?|bit|ton|tons|loads|heaps|bunch|touch) of\b/g, ''],
   [/\b(?:looking for|could use|would like|id like|searching for)\b/g, 'need'],
   [/\bbit\b/g, ''],
   [/\ball (?:the )?way (?:through|a?round)(?! the (?:travel|stroke|middle|center))/g, 'everywhere'],
-  [/\b(?:used to|earlier|yesterday|previously)\b/g, 'was'],
+];
+
+/** Resolves ambiguities that depend on articles and inflections, which tokenizing then discards. Order matters. */
+export const PHRASE_REWRITES: Rewrite[] = [
+  ...NEGATION_REWRITES,
+  ...VARIANT_REWRITES,
+  ...LOCATION_REWRITES,
+  ...SLANG_REWRITES,
+  ...PAST_REWRITES,
+  ...GOAL_REWRITES,
+  ...FILLER_REWRITES,
 ];

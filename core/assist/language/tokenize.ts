@@ -1,5 +1,5 @@
 import { MAX_QUESTION_LENGTH } from '../context';
-import { PHRASE_REWRITES, PUNCTUATION_REWRITES } from './rewrites';
+import { PHRASE_REWRITES, PUNCTUATION_REWRITES, type Rewrite } from './rewrites';
 import { correctSpelling } from './spelling';
 import { stemWord } from './stemming';
 
@@ -16,7 +16,7 @@ export const STOP_WORD_STEMS = new Set(
 /** Longer than any word of the lexicon. Bounds the cost of stemming arbitrary input. */
 const MAX_WORD_LENGTH = 24;
 
-function applyRewrites(text: string, rewrites: [RegExp, string][]): string {
+function applyRewrites(text: string, rewrites: Rewrite[]): string {
   return rewrites.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
 }
 

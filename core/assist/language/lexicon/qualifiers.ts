@@ -39,8 +39,9 @@ export const IMPLIED_PHASE_LEXICON = compileLexicon<CornerPhase[]>([
   [['middle'], '(neutral|maintenance|steady|part) throttle, (long|constant radius) ~ corner, sweeper, carousel'],
   [
     ['exit'],
-    `(on|under|with|to|into|in|hit|full|apply|open|touch|squeeze|pick up|add|mash|nail|crack|feed|give|pull) GAS, power (on|down|oversteer|understeer|slide),
-    (throttle|power) push, accelerate, acceleration, accel, (punch|gas|floor)(?=out|[.]|$)`,
+    `(on|under|with|to|into|in|hit|full|apply|open|touch|squeeze|pick up|add|mash|nail|crack|feed|give|pull) GAS,
+    power (on|down|oversteer|understeer|slide), (throttle|power) push, accelerate, acceleration, accel,
+    (punch|gas|floor)(?=out|[.]|$)`,
   ],
 ]);
 
