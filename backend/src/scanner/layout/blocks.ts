@@ -1,6 +1,6 @@
 import { countOverlaps, isAligned } from './columns';
 import { getLineHeight, getLineY, measureRowPitch } from './lines';
-import { hasDigit, hasTime, type Line, type Word } from './words';
+import { hasDigit, hasTime, type Line } from './words';
 
 /** A run of aligned lines with times, and the lines without times above it. */
 export interface Block {

@@ -10,6 +10,10 @@ const MIN_CARD_COUNT = 3;
 /** A line with more times is a driver's laps, which may wrap onto the next line. */
 const MAX_TIMES_PER_LINE = 4;
 
+function listLapLabels(words: readonly Word[]): Word[] {
+  return words.filter((word) => LAP_LABEL.test(word.text));
+}
+
 function listAnchorPairs(anchors: readonly Anchor[]) {
   return anchors.slice(1).map((lower, index) => {
     const upper = anchors[index] ?? lower;
@@ -28,7 +32,11 @@ function measurePerCard(anchors: readonly Anchor[], getPosition: (anchor: Anchor
 /** Returns no anchors unless a record takes several lines. Lap numbers decide that; times do if too few were read. */
 function findCardAnchors(lines: readonly Line[]): Anchor[] {
   if (lines.some((line) => line.filter(hasTime).length > MAX_TIMES_PER_LINE)) return [];
-  const chains = [findNumberAnchors(lines), findTimeAnchors(lines)].filter((chain) => chain.length >= MIN_CARD_COUNT);
+  // The labels of tiles that run across count laps, not cards.
+  const countedLines = lines.map((line) => (listLapLabels(line).length > 1 ? [] : line));
+  const chains = [findNumberAnchors(countedLines), findTimeAnchors(lines)].filter(
+    (chain) => chain.length >= MIN_CARD_COUNT,
+  );
   const linesPerCard = measurePerCard(chains[0] ?? [], (anchor) => anchor.lineIndex);
   return linesPerCard >= 2 ? findLongestChain(chains) : [];
 }
@@ -53,7 +61,7 @@ function flattenTiles(labels: readonly Word[], words: readonly Word[]): Line {
 
 /** Numbers take the lowest layers, so that a badge on one card does not move its time to another column. */
 function flattenCard(words: readonly Word[]): Line {
-  const lapLabels = words.filter((word) => LAP_LABEL.test(word.text));
+  const lapLabels = listLapLabels(words);
   if (lapLabels.length > 1) return flattenTiles(lapLabels, words);
 
   const line: Line = [];
