@@ -16,7 +16,7 @@ const TREAD_ZONE_LEXICON = compileLexicon<keyof TreadTemperatures>([
   ['outer', 'outside, outer'],
 ]);
 const REFERENCE_WORDS =
-  '(target|want|should|aim|say|said|supposed|recommend|ideal|instead of|need|window|call for|else|other|leader|usually|normally|power at)';
+  '(target|want|should|aim|say|said|supposed|recommend|ideal|instead of|need|window|call for|else|other|guy|builder|tuner|leader|usually|normally|power at)';
 const PRESSURE_LEXICON = compileLexicon<'hot' | 'target'>([
   ['target', `${REFERENCE_WORDS} ~ # (psi|bar)? hot?, # (psi|bar)? hot? target`],
   [

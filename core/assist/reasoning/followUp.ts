@@ -73,7 +73,7 @@ export function askForLocation(sheet: Sheet, complaints: Complaint[]): FollowUp 
   const unlocated = complaints.find(isMissingEnd);
   if (!unlocated) return undefined;
   return {
-    question: 'Which end does it?',
+    question: `${describeComplaint(unlocated)}: which end?`,
     chips: ['Front', 'Rear'].map((label) => ({
       label,
       text: `${label} ${describeComplaint(unlocated).toLowerCase()}.`,

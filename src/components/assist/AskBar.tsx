@@ -20,7 +20,12 @@ interface AskBarProps {
 }
 
 /** The submit button, under a line that says what is missing or how many requests are left. */
-export function AskBar({ setup, context, form: { control, quota, submitQuestion }, request }: AskBarProps) {
+export function AskBar({
+  setup,
+  context,
+  form: { control, quota, isSubmitting, submitQuestion },
+  request,
+}: AskBarProps) {
   const { t } = useTranslation('assist');
   const today = useToday();
   const status = useRequestStatus(request);
@@ -48,7 +53,7 @@ export function AskBar({ setup, context, form: { control, quota, submitQuestion 
         <PillButton
           label={t(isRepeat && status === 'failed' ? 'retry' : 'submit')}
           icon="sparkles"
-          isLoading={status === 'pending'}
+          isLoading={isSubmitting || status === 'pending'}
           disabled={!hasTopic || Object.keys(context.values).length === 0}
           onPress={submitQuestion}
         />

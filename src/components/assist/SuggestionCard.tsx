@@ -24,8 +24,9 @@ export function SuggestionCard({ template, suggestion, isFirst, onApply }: Sugge
   const { change, title = change, reason, effect, edits, minutes, source, evidence, isExplanation } = suggestion;
   const hasDraftValues = edits.some(({ to }) => to !== undefined);
   const footnote = joinDetails(minutes !== undefined && t('card.minutes', { count: minutes }), source);
+  // A card without a button takes the focus itself, so that a keyboard can scroll to it.
   return (
-    <Panel role="article" aria-label={title} style={styles.card}>
+    <Panel role="article" aria-label={title} tabIndex={onApply ? undefined : 0} style={styles.card}>
       <Row>
         <AppText variant="heading" role="heading" style={styles.title}>
           {title}

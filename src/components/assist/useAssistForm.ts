@@ -17,6 +17,7 @@ export function useAssistForm(setup: Setup, context: AssistContext, askedQuestio
   const database = useDatabase();
   const { assistant } = useServices();
   const [quota, setQuota] = useState<AssistQuota | null>(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const { form, control, submitForm } = useDraftForm({
     draftKey: `assistQuestion:${setup.id}`,
     schema: questionFormSchema,
@@ -30,18 +31,26 @@ export function useAssistForm(setup: Setup, context: AssistContext, askedQuestio
       .then((initialQuota) => setQuota((latestQuota) => latestQuota ?? initialQuota));
   }, [assistant]);
 
-  async function submitQuestion() {
-    let validQuestion: string | undefined;
-    await submitForm(
-      async (_transaction, { question }) => question,
-      (question) => (validQuestion = question),
-    );
-    if (validQuestion === undefined) return;
+  async function sendQuestion(question: string) {
     Keyboard.dismiss();
-    const answer = await sendAssistRequest(database, assistant, setup, { ...context, question: validQuestion });
+    const answer = await sendAssistRequest(database, assistant, setup, { ...context, question });
     if (answer) setQuota(answer);
     // Not awaited: with no signal this takes another timeout, during which Retry must work.
     else void assistant.getQuota().then(setQuota, ignoreUnavailable);
+  }
+
+  async function submitQuestion() {
+    setIsSubmitting(true);
+    try {
+      let sending: Promise<void> | undefined;
+      await submitForm(
+        async (_transaction, { question }) => question,
+        (question) => (sending = sendQuestion(question)),
+      );
+      await sending;
+    } finally {
+      setIsSubmitting(false);
+    }
   }
 
   function answerFollowUp(text: string) {
@@ -49,5 +58,5 @@ export function useAssistForm(setup: Setup, context: AssistContext, askedQuestio
     return submitQuestion();
   }
 
-  return { control, quota, submitQuestion, answerFollowUp };
+  return { control, quota, isSubmitting, submitQuestion, answerFollowUp };
 }
