@@ -2,7 +2,7 @@ import type { AddedUsage, Cutoff, Part } from '../records/part';
 import { getCurrentInstall } from './installs';
 import { calculateServicePeriod } from './servicePeriods';
 import type { SessionRun } from './sessionRun';
-import { buildUsage, hasUsage } from './usage';
+import { buildUsage, hasUsage, type Usage } from './usage';
 
 export type PartAction = 'install' | 'move' | 'remove' | 'rebuild';
 
@@ -57,19 +57,40 @@ interface VehicleRelease {
   today: string;
 }
 
+function calculateVehicleUsage(part: Part, periodIndex: number, { vehicle, runs, today }: VehicleRelease): Usage {
+  // A difference rather than a sum, because a race day shared with another vehicle stays counted.
+  const otherRuns = runs.filter((run) => run.vehicleId !== vehicle.id);
+  const total = calculateServicePeriod(part, runs, today, periodIndex).fromSessions;
+  const others = calculateServicePeriod(part, otherRuns, today, periodIndex).fromSessions;
+  return buildUsage((measure) => total[measure] - others[measure]);
+}
+
 /** Stores what the sessions of a vehicle contribute to each service period, before they are deleted with it. */
 export function releasePart(part: Part, { vehicle, runs, today }: VehicleRelease): Part {
-  const remainingRuns = runs.filter((run) => run.vehicleId !== vehicle.id);
   const addedUsage = [...part.addedUsage];
   for (let periodIndex = 0; periodIndex <= part.rebuilds.length; periodIndex += 1) {
-    // A difference rather than a sum, because a race day shared with another vehicle stays counted.
-    const before = calculateServicePeriod(part, runs, today, periodIndex).fromSessions;
-    const after = calculateServicePeriod(part, remainingRuns, today, periodIndex).fromSessions;
-    const usage = buildUsage((measure) => before[measure] - after[measure]);
+    const usage = calculateVehicleUsage(part, periodIndex, { vehicle, runs, today });
     if (hasUsage(usage)) {
       addedUsage.push({ ...usage, date: today, periodIndex, note: '', deletedVehicle: vehicle });
     }
   }
   const releasedPart = part.vehicleId === vehicle.id ? removePart(part, { date: today, priorSessionIds: [] }) : part;
   return { ...releasedPart, addedUsage };
+}
+
+/** Subtracts what a restored vehicle's sessions count again from the usage stored for `deletedVehicleIds`. */
+export function reclaimReleasedUsage(part: Part, deletedVehicleIds: readonly string[], restored: VehicleRelease): Part {
+  const outstandingByPeriod = new Map<number, Usage>();
+  const addedUsage = part.addedUsage.flatMap((entry) => {
+    const { deletedVehicle, periodIndex } = entry;
+    if (!deletedVehicle || !deletedVehicleIds.includes(deletedVehicle.id)) return [entry];
+    const outstanding = outstandingByPeriod.get(periodIndex) ?? calculateVehicleUsage(part, periodIndex, restored);
+    outstandingByPeriod.set(
+      periodIndex,
+      buildUsage((measure) => Math.max(0, outstanding[measure] - entry[measure])),
+    );
+    const remainder = buildUsage((measure) => Math.max(0, entry[measure] - outstanding[measure]));
+    return hasUsage(remainder) ? [{ ...entry, ...remainder }] : [];
+  });
+  return { ...part, addedUsage };
 }

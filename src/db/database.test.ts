@@ -118,6 +118,27 @@ test('deleting a vehicle queues a tombstone for each descendant', async () => {
   expect(new Set(tombstones.map(({ id }) => id))).toEqual(new Set(Object.values(subtree).map(({ id }) => id)));
 });
 
+test("deleting a weekend deletes its sessions' drafts and no others", async () => {
+  await database.runTransaction(async (transaction) => {
+    await saveDraft(transaction, `feedback:${records.session.id}`, {});
+    await saveDraft(transaction, `vehicle:${vehicle.id}`, {});
+  });
+
+  await database.runTransaction((transaction) => transaction.deleteRecord('weekend', records.weekend.id));
+
+  expect(await database.queryRows('SELECT key FROM drafts')).toEqual([{ key: `vehicle:${vehicle.id}` }]);
+});
+
+test('deleting a session deletes its setup also if that has no sessionId', async () => {
+  await database.runTransaction((transaction) =>
+    transaction.patchRecord('setup', records.setup.id, { sessionId: null }),
+  );
+
+  await database.runTransaction((transaction) => transaction.deleteRecord('session', records.session.id));
+
+  expect(await getRecord(database, 'setup', records.setup.id)).toBeNull();
+});
+
 test('TABLE_NAMES lists every table of the schema', async () => {
   const tables = await database.queryRows<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'");
 

@@ -16,3 +16,13 @@ export function saveDraft(transaction: Transaction, key: string, value: unknown)
 export function deleteDraft(transaction: Transaction, key: string): Promise<void> {
   return transaction.execute('drafts', 'DELETE FROM drafts WHERE key = ?', [key]);
 }
+
+/** Deletes the drafts whose key contains one of `recordIds`. No screen can open them once those records are deleted. */
+export async function deleteRecordDrafts(transaction: Transaction, recordIds: readonly string[]): Promise<void> {
+  if (recordIds.length === 0) return;
+  await transaction.execute(
+    'drafts',
+    'DELETE FROM drafts WHERE EXISTS (SELECT 1 FROM json_each(?) AS id WHERE instr(drafts.key, id.value))',
+    [JSON.stringify(recordIds)],
+  );
+}

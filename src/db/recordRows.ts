@@ -3,6 +3,7 @@ import { replaceUnstorableCharacters } from '@crossweight/core/sync/json';
 import { convertRecordToRow, RECORD_TABLES } from '@crossweight/core/sync/recordTables';
 import type { Transaction } from './database';
 import { deriveColumns } from './derivedColumns';
+import { deleteRecordDrafts } from './drafts';
 
 // Rows travel as one JSON parameter per table: a statement per row is about 25 times slower through expo-sqlite.
 
@@ -38,6 +39,7 @@ export async function writeRecordRows(transaction: Transaction, records: readonl
   }
 }
 
+/** Also deletes the records' drafts. */
 export async function deleteRecordRows(transaction: Transaction, keys: readonly RecordKey[]): Promise<void> {
   for (const [type, group] of groupByType(keys)) {
     const { name } = RECORD_TABLES[type];
@@ -45,4 +47,8 @@ export async function deleteRecordRows(transaction: Transaction, keys: readonly 
       serializeIds(group),
     ]);
   }
+  await deleteRecordDrafts(
+    transaction,
+    keys.map((key) => key.id),
+  );
 }

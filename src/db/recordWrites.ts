@@ -9,7 +9,7 @@ import { listDescendantKeys } from '@crossweight/core/sync/descendants';
 import { isJsonEqual } from '@crossweight/core/sync/json';
 import { RECORD_TABLE_NAMES } from '@crossweight/core/sync/recordTables';
 import { parseRecordData } from '@crossweight/core/sync/recordValidation';
-import { isServerAuthored } from '@crossweight/core/sync/relations';
+import { createChildQueries } from './childQueries';
 import type { Reader, Transaction } from './database';
 import { deleteRecordRows, serializeIds, serializeKeys, writeRecordRows } from './recordRows';
 import { getRecord } from './records';
@@ -80,22 +80,9 @@ export async function patchRecord(transaction: Transaction, patch: KeyedRecord, 
   );
 }
 
-async function listSubtreeKeys(reader: Reader, root: RecordKey): Promise<RecordKey[]> {
-  const descendants = await listDescendantKeys([root], async (childType, parentColumn, parentIds) => {
-    // A share stays valid until the server ends it.
-    if (isServerAuthored(childType)) return [];
-    const rows = await reader.queryRows<{ id: string }>(
-      `SELECT id FROM ${RECORD_TABLE_NAMES[childType]} WHERE ${parentColumn} IN (SELECT value FROM json_each(?))`,
-      [JSON.stringify(parentIds)],
-    );
-    return rows.map((row) => row.id);
-  });
-  return [root, ...descendants];
-}
-
 export async function deleteRecord(transaction: Transaction, key: RecordKey, deviceTime: number): Promise<void> {
   if (!(await getRecord(transaction, key.type, key.id))) return;
-  const keys = await listSubtreeKeys(transaction, key);
+  const keys = [key, ...(await listDescendantKeys([key], createChildQueries(transaction)))];
   await deleteRecordRows(transaction, keys);
   await queueChanges(transaction, keys, { deviceTime, isDeleted: true });
 }

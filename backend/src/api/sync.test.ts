@@ -180,6 +180,24 @@ describe('conflicts', () => {
     expect(await fetchReplacedVersions(account)).toMatchObject([newChild]);
   });
 
+  test('a vehicle saved with deletedAt is deleted', async () => {
+    const { vehicle } = await pushSampleRecords(account);
+
+    await pushChanges(account, 'phone', [buildSave(vehicle, 2_000, { deletedAt: '2026-06-01T10:00:00Z' })]);
+
+    expect((await pullChanges(account)).changes).toContainEqual(buildDelete(vehicle, 2_000));
+  });
+
+  test('deleting a session ends the share of its setup also if that has no sessionId', async () => {
+    const { session, setup } = await pushSampleRecords(account);
+    await pushChanges(account, 'phone', [buildSave(setup, 2_000, { sessionId: undefined })]);
+    const share = await account.api.post('/shares').send({ setupId: setup.id }).expect(201);
+
+    await pushChanges(account, 'phone', [buildDelete(session, 3_000)]);
+
+    expect((await account.api.get(`/shares/${share.body.code}`)).status).toBe(404);
+  });
+
   test('a later edit brings back a deleted part', async () => {
     const { part } = await pushSampleRecords(account);
     await pushChanges(account, 'phone', [buildDelete(part, 2_000)]);

@@ -134,12 +134,29 @@ test('importing twice adds nothing, also on another device', async () => {
   expect([await importFile(phone), await importFile(tablet)]).toEqual([[], []]);
 });
 
-test("a tire set does not count a restored vehicle's laps twice", async () => {
+async function exportWithTireSet(): Promise<Uint8Array> {
   await phone.database.runTransaction(async (transaction) => {
     await transaction.patchRecord('part', records.part.id, { isTireSet: true });
     await transaction.patchRecord('session', records.session.id, { tireSetId: records.part.id });
   });
-  const fileWithTireSet = await exportNotebook(phone);
+  return exportNotebook(phone);
+}
+
+test('a tire set keeps the laps that it ran after the export', async () => {
+  const olderFile = await exportWithTireSet();
+  await phone.database.runTransaction((transaction) =>
+    transaction.patchRecord('session', records.session.id, { lapsRun: 97 }),
+  );
+  await deleteVehicle(phone);
+
+  await importFile(phone, olderFile);
+  await importFile(phone, olderFile);
+
+  expect(await getRecord(phone.database, 'part', records.part.id)).toMatchObject({ addedUsage: [{ laps: 95 }] });
+});
+
+test("a tire set does not count a restored vehicle's laps twice", async () => {
+  const fileWithTireSet = await exportWithTireSet();
 
   for (let round = 0; round < 2; round++) {
     await deleteVehicle(phone);

@@ -3,6 +3,7 @@ import { userSchema } from '@crossweight/core/records/user';
 import { formatRecordKey, type KeyedRecord, type RecordKey } from '@crossweight/core/sync/change';
 import { findUserRecord } from '../account/userRecord';
 import type { Reader, RecordToSave, Transaction } from '../database';
+import { reclaimTireSetUsage } from '../parts/reclaimTireSetUsage';
 import { listRecords } from '../records';
 
 // Bounds the size of one SQL parameter.
@@ -26,16 +27,6 @@ async function importUnitPreferences(transaction: Transaction, records: readonly
   await transaction.patchRecord('user', user.id, { units, pressureUnit });
 }
 
-/** A tire set counts a restored vehicle's sessions again, so the usage that stood in for them has to go. */
-async function removeStandInUsage(transaction: Transaction, replacementIds: Map<string, string>): Promise<void> {
-  for (const tireSet of await listRecords(transaction, 'part', { where: 'is_tire_set' })) {
-    const addedUsage = tireSet.addedUsage.filter(
-      ({ deletedVehicle }) => !deletedVehicle || !replacementIds.has(deletedVehicle.id),
-    );
-    await transaction.patchRecord('part', tireSet.id, { addedUsage });
-  }
-}
-
 /** Adds those of an export's `records` that the notebook lacks, and returns them. */
 export async function importRecords(transaction: Transaction, records: readonly KeyedRecord[]): Promise<KeyedRecord[]> {
   await importUnitPreferences(transaction, records);
@@ -43,6 +34,9 @@ export async function importRecords(transaction: Transaction, records: readonly 
   for (let start = 0; start < newRecords.length; start += RECORDS_PER_WRITE) {
     await transaction.saveRecords(newRecords.slice(start, start + RECORDS_PER_WRITE) as RecordToSave[]);
   }
-  await removeStandInUsage(transaction, replacementIds);
+  for (const { id, data } of newRecords.filter(({ type }) => type === 'vehicle')) {
+    const deletedIds = [...replacementIds.keys()].filter((deletedId) => replacementIds.get(deletedId) === id);
+    if (deletedIds.length > 0) await reclaimTireSetUsage(transaction, { id, name: String(data.name) }, deletedIds);
+  }
   return newRecords;
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { recordIdSchema } from '@crossweight/core/records/fields';
+import { instantSchema, recordIdSchema } from '@crossweight/core/records/fields';
 import { RECORD_TYPES } from '@crossweight/core/records/recordTypes';
 import type { RecordFields, RecordKey } from '@crossweight/core/sync/change';
 import { isJsonObject, replaceUnstorableCharacters } from '@crossweight/core/sync/json';
@@ -63,6 +63,9 @@ export function validateChange(userId: string, input: unknown): ValidChange | Re
     if (error instanceof InvalidRecordError) return createRejection(input, 'invalid_record', error.message);
     throw error;
   }
+
+  // Other programs may delete a vehicle by setting its deletedAt.
+  if (type === 'vehicle' && instantSchema.safeParse(data?.deletedAt).success) data = null;
 
   const json = JSON.stringify(sortKeysDeeply(data));
   const byteCount = Buffer.byteLength(json);

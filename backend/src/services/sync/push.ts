@@ -7,9 +7,10 @@ import type { Clock } from '../../clock';
 import type { Queryable } from '../../db/pool';
 import { runTransaction } from '../../db/transaction';
 import { validateChange, type ValidChange } from './changeValidation';
+import { createChildQueries } from './childQueries';
 import { ConflictResolver, isConcurrent } from './conflictResolver';
 import { assertCurrentEpoch, lockFeedHead } from './feedHead';
-import { deleteRecordRows, listChildIds, listRecordData, writeRecordRows } from './recordRows';
+import { deleteRecordRows, listRecordData, writeRecordRows } from './recordRows';
 import { appendToFeed, listRecordVersions, type RecordVersion } from './recordVersions';
 import { keepReplacedVersions } from './replacedVersions';
 
@@ -57,15 +58,13 @@ async function resolveChanges(context: PushContext, changes: readonly ValidChang
 
 async function applyDeletes(context: PushContext, resolver: ConflictResolver): Promise<void> {
   const { client, userId, deviceId } = context;
-  const descendantKeys = await listDescendantKeys(resolver.acceptedDeletes, (...relation) =>
-    listChildIds(client, userId, ...relation),
-  );
+  const descendantKeys = await listDescendantKeys(resolver.acceptedDeletes, createChildQueries(client, userId));
   // A device knowingly deletes what it wrote itself before the delete.
   const deleteTime = Math.min(...resolver.acceptedDeletes.map((change) => change.editedAt));
   const isKept = (version: RecordVersion) =>
     isConcurrent(version, deviceId, null) || (version.deviceId === deviceId && version.editedAt > deleteTime);
   resolver.cascadeDeletes(descendantKeys, await loadVersions(context, descendantKeys, isKept));
-  await deleteRecordRows(client, userId, resolver.acceptedDeletes);
+  await deleteRecordRows(client, userId, [...resolver.acceptedDeletes, ...descendantKeys]);
 }
 
 function compareChanges(left: ValidChange, right: ValidChange): number {

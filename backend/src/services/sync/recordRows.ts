@@ -64,17 +64,3 @@ export async function deleteRecordRows(client: Queryable, userId: string, keys: 
     await client.query(`DELETE FROM ${RECORD_TABLES[type].name} WHERE user_id = $1 AND id = ANY($2)`, [userId, ids]);
   }
 }
-
-export async function listChildIds(
-  client: Queryable,
-  userId: string,
-  childType: RecordType,
-  parentColumn: string,
-  parentIds: string[],
-): Promise<string[]> {
-  const { rows } = await client.query<{ id: string }>(
-    `SELECT id FROM ${RECORD_TABLES[childType].name} WHERE user_id = $1 AND ${parentColumn} = ANY($2)`,
-    [userId, parentIds],
-  );
-  return rows.map((row) => row.id);
-}
