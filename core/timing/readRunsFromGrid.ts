@@ -90,7 +90,7 @@ export function readRunsFromGrid(sourceGrid: Grid): TimingReading {
   if (runs.length === 0) return { runs, standings: readings.flatMap((reading) => reading.standings), timeColumns: [] };
   const ambiguousReading = readings.find((reading) => reading.timeColumns.length > 1);
   const timeColumns = (ambiguousReading?.timeColumns ?? []).map((column) => ({
-    heading: column.heading,
+    ...column,
     runs: validateRuns(
       collectRuns(
         readings.map((reading) => (reading === ambiguousReading ? { ...reading, runs: column.runs } : reading)),

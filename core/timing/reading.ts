@@ -35,7 +35,12 @@ export const standingSchema = z.object({
 export type Standing = z.infer<typeof standingSchema>;
 
 /** The runs that result if the column named `heading` holds the lap times. */
-export const timeColumnSchema = z.object({ heading: z.string(), runs: z.array(runSchema) });
+export const timeColumnSchema = z.object({
+  heading: z.string(),
+  /** The laps are the differences between the column's rows. */
+  isDerived: z.boolean(),
+  runs: z.array(runSchema),
+});
 export type TimeColumn = z.infer<typeof timeColumnSchema>;
 
 export const timingReadingSchema = z.object({

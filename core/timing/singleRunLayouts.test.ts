@@ -185,3 +185,15 @@ describe('tables without laps', () => {
     expect(await readRuns(...lines)).toEqual([]);
   });
 });
+
+describe('lap times that rise as rain arrives', () => {
+  test.each([6, 12])('%i laps are read as lap times first, with the elapsed reading on offer', async (lapCount) => {
+    const times = Array.from({ length: lapCount }, (_, index) => 60_100 + index * 4_200);
+    const { runs, timeColumns } = await readLines(
+      'lap,time',
+      ...times.map((timeMs, index) => `${index + 1},${timeMs / 1000}`),
+    );
+    expect(runs[0].laps.map((lap) => lap.timeMs)).toEqual(times);
+    expect(timeColumns.map((column) => column.isDerived)).toEqual([false, true]);
+  });
+});

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { deleteSecret, readSecret, writeSecret } from './secureStorage';
 
 const STORAGE_KEY = 'crossweight.signIn';
+const REJECTED_USER_KEY = 'crossweight.rejectedUserId';
 const storedSignInSchema = signInResultSchema.pick({ token: true, user: true });
 export type StoredSignIn = z.infer<typeof storedSignInSchema>;
 
@@ -16,8 +17,18 @@ export async function loadSignIn(): Promise<StoredSignIn | null> {
   }
 }
 
-export function saveSignIn({ token, user }: StoredSignIn): Promise<void> {
-  return writeSecret(STORAGE_KEY, JSON.stringify({ token, user }));
+export async function saveSignIn({ token, user }: StoredSignIn): Promise<void> {
+  await deleteSecret(REJECTED_USER_KEY);
+  await writeSecret(STORAGE_KEY, JSON.stringify({ token, user }));
+}
+
+export function markSignInRejected(userId: string): Promise<void> {
+  return writeSecret(REJECTED_USER_KEY, userId);
+}
+
+/** Whether the server, and not the user, ended the last sign-in of `userId`. */
+export async function wasSignInRejected(userId: string): Promise<boolean> {
+  return (await readSecret(REJECTED_USER_KEY)) === userId;
 }
 
 export function deleteSignIn(): Promise<void> {

@@ -10,8 +10,9 @@ import { listRecords } from '../db/records';
 import { getSyncState } from '../db/syncState';
 import { deleteCachedFiles } from '../device/cachedFiles';
 import { systemNotifier } from '../device/reminders/systemNotifier';
+import { wasSignInRejected } from '../device/storedSignIn';
 import { uploadFileStore } from '../device/uploadFileStore';
-import { acceptSignIn, accountTokenSource, restoreAccount, useAccountStore } from './accountStore';
+import { acceptSignIn, accountTokenSource, clearSignIn, restoreAccount, useAccountStore } from './accountStore';
 
 const mockSecrets = new Map<string, string>();
 jest.mock('../device/secureStorage', () => ({
@@ -127,5 +128,19 @@ describe('the user record', () => {
 
   it('is left to sync for an existing account', async () => {
     expect(await findUserRecord(database)).toBeNull();
+  });
+});
+
+describe('wasSignInRejected', () => {
+  test('is true after the server rejects the token', async () => {
+    await accountTokenSource.onTokenRejected(owner.token);
+    expect(await wasSignInRejected(owner.user.id)).toBe(true);
+  });
+
+  test('is false after the user signs in again and then out', async () => {
+    await accountTokenSource.onTokenRejected(owner.token);
+    await acceptSignIn(database, owner);
+    await clearSignIn();
+    expect(await wasSignInRejected(owner.user.id)).toBe(false);
   });
 });

@@ -6,7 +6,7 @@ import { getSyncState, updateSyncState } from '../db/syncState';
 import { ensureUniqueDeviceId, isDatabaseReplaced } from '../device/deviceIdentity';
 import { eraseDevice } from '../device/eraseDevice';
 import { getLocaleUnitPreferences } from '../device/localeUnits';
-import { deleteSignIn, loadSignIn, saveSignIn } from '../device/storedSignIn';
+import { deleteSignIn, loadSignIn, markSignInRejected, saveSignIn } from '../device/storedSignIn';
 import type { TokenSource } from '../services/httpClient';
 import { closeDialog } from './dialogStore';
 import { trackUnitPreferences } from './unitPreferencesStore';
@@ -62,7 +62,9 @@ export async function clearSignIn(): Promise<void> {
 
 /** Handles a 401. A late response to a token that was since replaced is ignored. */
 async function handleRejectedToken(token: string): Promise<void> {
-  if (token === useAccountStore.getState().token) await clearSignIn();
+  const state = useAccountStore.getState();
+  if (state.status !== 'signedIn' || token !== state.token) return;
+  await Promise.all([clearSignIn(), markSignInRejected(state.user.id)]);
 }
 
 export const accountTokenSource: TokenSource = {

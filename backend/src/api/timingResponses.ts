@@ -34,9 +34,10 @@ export function createTimingApiError(code: TimingFailureCode): ApiError {
 
 /** `runs` explains doubts in English. `reading` carries their codes, and everything else that the app shows. */
 export function buildUploadResponse(id: string, reading: TimingReading) {
+  const columnDoubt = reading.timeColumns.length > 1 ? DOUBT_MESSAGES.unsure_column : undefined;
   const runs = reading.runs.map(({ label, laps }) => ({
     label,
-    laps: laps.map((lap) => ({ ...lap, doubt: lap.doubt && DOUBT_MESSAGES[lap.doubt] })),
+    laps: laps.map((lap) => ({ ...lap, doubt: lap.doubt ? DOUBT_MESSAGES[lap.doubt] : columnDoubt })),
   }));
   if (runs.length > 0) return { id, status: 'review', runs, reading };
   return { id, status: 'failed', error: NO_LAPS_MESSAGE, runs, reading };

@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 import type { Clock } from '../clock';
 import type { Queryable } from '../db/pool';
 import { UnauthorizedError } from '../errors';
-import { convertToUser, type AccountRow } from './accountRows';
+import { loadUser, type AccountRow } from './accountRows';
 import { generateSecret, hashSecret } from './secrets';
 
 const DAY_MS = 86_400_000;
@@ -32,7 +32,7 @@ export function createAccessTokenService({ pool, clock }: { pool: Pool; clock: C
         hashSecret(token),
         getNewExpiry(),
       ]);
-      return { token, user: convertToUser(account), isNewUser };
+      return { token, user: await loadUser(client, account), isNewUser };
     },
 
     async verifyToken(token: string): Promise<Principal> {

@@ -1,4 +1,5 @@
 import type { AccountUser } from '@crossweight/core/accounts/schemas';
+import type { User } from '@crossweight/core/records/user';
 import type { Queryable } from '../db/pool';
 import { UnauthorizedError } from '../errors';
 
@@ -11,8 +12,11 @@ export interface AccountRow {
   created_at: Date;
 }
 
-export function convertToUser(row: AccountRow): AccountUser {
+/** The API's `user`: the account, with the units of its synced record. */
+export async function loadUser(client: Queryable, row: AccountRow): Promise<AccountUser & Pick<User, 'units'>> {
+  const { rows } = await client.query<Pick<User, 'units'>>('SELECT units FROM users WHERE user_id = $1', [row.id]);
   return {
+    units: rows[0]?.units ?? 'imperial',
     id: row.id,
     email: row.email,
     displayName: row.display_name,

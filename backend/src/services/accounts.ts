@@ -1,13 +1,13 @@
 import type { AccountUser } from '@crossweight/core/accounts/schemas';
 import type { Pool } from 'pg';
-import { convertToUser, getAccount } from './accountRows';
+import { loadUser, getAccount } from './accountRows';
 
 export type AccountService = ReturnType<typeof createAccountService>;
 
 export function createAccountService({ pool }: { pool: Pool }) {
   return {
     async getUser(userId: string): Promise<AccountUser> {
-      return convertToUser(await getAccount(pool, userId));
+      return loadUser(pool, await getAccount(pool, userId));
     },
 
     /** Every table with a `user_id` cascades from `accounts`, so this one statement removes everything atomically. */

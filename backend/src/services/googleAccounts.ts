@@ -7,7 +7,7 @@ import { runTransaction } from '../db/transaction';
 import { ConflictError } from '../errors';
 import type { GoogleIdentity } from '../providers/google';
 import type { AccessTokenService } from './accessTokens';
-import { convertToUser, type AccountRow } from './accountRows';
+import { loadUser, type AccountRow } from './accountRows';
 
 interface Dependencies {
   pool: Pool;
@@ -43,7 +43,7 @@ export function createGoogleAccountService({ pool, clock, accessTokens }: Depend
           [userId, identity.sub, identity.email, identity.email_verified],
         );
         if (!rows[0]) throw new ConflictError('This account is linked to another Google account', 'already_linked');
-        return convertToUser(rows[0]);
+        return loadUser(pool, rows[0]);
       } catch (error) {
         if (!isUniqueViolation(error)) throw error;
         throw new ConflictError('This Google account belongs to another account', 'google_account_in_use');
@@ -57,7 +57,7 @@ export function createGoogleAccountService({ pool, clock, accessTokens }: Depend
         [userId],
       );
       if (!rows[0]) throw new ConflictError('Google is the only sign-in method of this account', 'only_sign_in_method');
-      return convertToUser(rows[0]);
+      return loadUser(pool, rows[0]);
     },
   };
 }

@@ -40,14 +40,14 @@ function buildTimeColumn(table: Table, blocks: LapBlock[], lapColumn: number, ca
     // Where lap numbers exist but are unreadable, the list may run in either direction.
     const orderDoubt = rawLaps.length > 1 && (lapColumn >= 0 || hasUnreadNumbers) ? 'lap_number' : undefined;
     const timedLaps = rawLaps.filter(
-      (lap) => lap.timeMs || lap.doubt || (!isDerived && /[1-9].*[.,:]\d/.test(lap.text)),
+      (lap) => lap.timeMs || lap.doubt || (!isDerived && /[1-9].{0,20}[.,:]\d/.test(lap.text)),
     );
     return buildRun(
       label,
       timedLaps.map((lap, index) => ({ ...lap, lapNumber: index + 1, doubt: lap.doubt ?? orderDoubt })),
     );
   });
-  return { heading, runs };
+  return { heading, isDerived, runs };
 }
 
 /** Reads a table with a row a lap. Returns one reading, several if the time column is ambiguous, or none. */

@@ -1,12 +1,12 @@
 import { parseTimeCell } from '../cells';
 import { getText, listFilledTexts, type Grid } from '../grid';
 import { normalizeHeading } from '../headings';
+import { MAX_PREAMBLE_ROWS } from '../limits';
 import type { RunLap } from '../reading';
 import { isPresent, listSteps } from '../sequences';
 import { numberLaps } from '../tables/numberLaps';
 import { convertTimeValues } from '../tables/timeValues';
 
-const MAX_PREAMBLE_ROWS = 60;
 const LAP_COMMENT = /^# ?lap (\d{1,5}) ?: ?(\S+)$/i;
 
 /** Returns the values of the preamble row whose first cell is `key`. */

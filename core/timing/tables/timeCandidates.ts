@@ -25,6 +25,7 @@ export interface TimeCandidate {
 
 const MIN_LAP_MS = 3_000;
 const MAX_LAP_MS = 30 * 60_000;
+const MAX_GRADUAL_LAP_MS = 5 * 60_000;
 const ROUNDING_TOLERANCE_MS = 110;
 const MAX_CANDIDATE_COLUMNS = 12;
 const MAX_CHANCE_RISE_COUNT = 8;
@@ -48,6 +49,15 @@ function isRunningTotal(times: readonly BlockTimes[], isNumbered: boolean): bool
   // Small steps are either tire wear or, if they go on and on, the clock of a log without a lap column.
   if (calculateMedian(steps) < MIN_LAP_MS) return steps.length >= (firstMs < MIN_LAP_MS ? 5 : 30) && !isNumbered;
   return steps.length >= 5 || firstMs > MAX_LAP_MS || (steps.length >= 2 && Math.min(...steps) >= firstMs * 0.7);
+}
+
+/** As when rain arrives: each time is only a little above the first, where an elapsed time would add a whole lap. */
+function isGradualRise(blockTimes: BlockTimes, block: LapBlock | undefined): boolean {
+  const values = blockTimes.filter(isPresent);
+  const firstMs = values[0] ?? 0;
+  const startsAtFirstLap = (block?.entries[0]?.lapNumber ?? 1) === 1;
+  const stepMs = calculateMedian(listSteps(values));
+  return startsAtFirstLap && firstMs <= MAX_GRADUAL_LAP_MS && stepMs >= MIN_LAP_MS && stepMs < firstMs * 0.15;
 }
 
 function deriveLapTimes(totals: BlockTimes, { entries }: LapBlock): BlockTimes {
@@ -94,6 +104,7 @@ function listColumnCandidates(table: Table, blocks: readonly LapBlock[], columnI
     const derivedTimes = blocks.map((block, index) => deriveLapTimes(times[index] ?? [], block));
     const evidence = role ? EVIDENCE.runningTotal : EVIDENCE.none;
     const derived = { columnIndex, evidence, isDerived: true, times: derivedTimes };
+    if (role !== 'clock' && isGradualRise(times[0] ?? [], blocks[0])) return [{ ...stated, evidence }, derived];
     const canBeChance = role !== 'clock' && times.every((blockTimes) => blockTimes.length <= MAX_CHANCE_RISE_COUNT);
     return canBeChance ? [derived, stated] : [derived];
   }

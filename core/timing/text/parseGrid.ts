@@ -1,7 +1,14 @@
 import Papa from 'papaparse';
 import { TimingError } from '../failures';
 import type { Grid, Row } from '../grid';
-import { MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits';
+import {
+  MAX_CELL_COUNT,
+  MAX_CELL_LENGTH,
+  MAX_COLUMN_COUNT,
+  MAX_PREAMBLE_CELL_LENGTH,
+  MAX_PREAMBLE_ROWS,
+  MAX_ROW_COUNT,
+} from '../limits';
 import { hasTimingData } from '../reading';
 import { readRunsFromGrid } from '../readRunsFromGrid';
 import { readMarkerLaps } from '../shapes/markers';
@@ -48,12 +55,14 @@ function removeInnerSamples(records: string[][], lapColumn: number): string[][] 
   });
 }
 
-function convertRecordToRow(record: string[]): Row {
+function convertRecordToRow(record: string[], rowIndex: number): Row {
+  const maxLength = rowIndex < MAX_PREAMBLE_ROWS ? MAX_PREAMBLE_CELL_LENGTH : MAX_CELL_LENGTH;
   return record.slice(0, MAX_COLUMN_COUNT).map((text) => ({
     text: text
       .normalize('NFKC')
       .replace(/[\s\0\u200b-\u200f]+/g, ' ')
-      .trim(),
+      .trim()
+      .slice(0, maxLength),
   }));
 }
 
@@ -71,7 +80,7 @@ export async function parseGrid(text: string, onProgress?: ProgressListener): Pr
     const chunk = text.slice(startIndex, endIndex).replace(/[\r\n]{2,}|\r/g, '\n');
     const records = parseChunk(chunk).filter((record) => record.some(Boolean));
     for (const record of sampleLapColumn === undefined ? records : removeInnerSamples(records, sampleLapColumn)) {
-      rows.push(convertRecordToRow(record));
+      rows.push(convertRecordToRow(record, rows.length));
       cellCount += record.length;
     }
     if (rows.length > MAX_ROW_COUNT || cellCount > MAX_CELL_COUNT) throw new TimingError('too_many_rows');

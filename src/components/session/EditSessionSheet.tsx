@@ -4,7 +4,7 @@ import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionTimeline } from '../../db/sessions/sessionTimeline';
-import { updateSessionIdentity } from '../../db/sessions/sessionWrites';
+import { type SessionIdentity, updateSessionIdentity } from '../../db/sessions/sessionWrites';
 import { useWrite } from '../../hooks/useWrite';
 import { SessionIdentitySheet } from './SessionIdentitySheet';
 
@@ -17,19 +17,21 @@ interface EditSessionSheetProps {
 export function EditSessionSheet({ timeline, session, onClose }: EditSessionSheetProps) {
   const { t } = useTranslation(['session', 'common']);
   const runWrite = useWrite();
-  const [identity, setIdentity] = useState({
+  const [edits, setEdits] = useState<Partial<SessionIdentity>>({});
+  const identity = {
     label: getSessionName(session),
     type: session.type,
     date: getSessionDate(session, timeline.weekend),
-  });
+    ...edits,
+  };
   return (
     <SessionIdentitySheet
       title={t('identity.editTitle')}
       submitLabel={t('common:actions.save')}
       timeline={{ ...timeline, entries: timeline.entries.filter((entry) => entry.session.id !== session.id) }}
       identity={identity}
-      onChange={(change) => setIdentity({ ...identity, ...change })}
-      onSubmit={() => runWrite((transaction) => updateSessionIdentity(transaction, session.id, identity), onClose)}
+      onChange={(change) => setEdits({ ...edits, ...change })}
+      onSubmit={() => runWrite((transaction) => updateSessionIdentity(transaction, session.id, edits), onClose)}
       onClose={onClose}
     />
   );

@@ -25,10 +25,11 @@ export function describeRun({ label, laps }: Run, index: number): ReviewOption {
   );
 }
 
-export function describeTimeColumn({ heading, runs }: TimeColumn, index: number): ReviewOption {
+export function describeTimeColumn({ heading, isDerived, runs }: TimeColumn, index: number): ReviewOption {
+  const name = heading || i18n.t('timing:review.unnamedColumn', { number: index + 1 });
   const sampleLaps = runs[0]?.laps.slice(0, SAMPLE_TIME_COUNT) ?? [];
   return {
-    title: heading || i18n.t('timing:review.unnamedColumn', { number: index + 1 }),
+    title: isDerived ? i18n.t('timing:review.derivedColumn', { name }) : name,
     subtitle: joinDetails(...sampleLaps.map((lap) => formatLapTime(lap.timeMs))),
   };
 }

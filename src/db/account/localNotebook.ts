@@ -15,7 +15,10 @@ export async function findLocalNotebook(reader: Reader): Promise<LocalNotebook |
   const [notebook] = await reader.queryRows<LocalNotebook>(
     `SELECT owner_user_id AS ownerUserId,
        (SELECT email FROM users) AS ownerEmail,
-       (SELECT COUNT(*) FROM (SELECT id FROM sync_queue UNION SELECT id FROM upload_jobs WHERE is_pending)) AS unsentCount,
+       (SELECT COUNT(*) FROM (
+          SELECT id FROM sync_queue
+          UNION SELECT id FROM upload_jobs WHERE is_pending OR failure_code IN ('scan_timeout', 'quota_exceeded')
+        )) AS unsentCount,
        (SELECT COUNT(*) FROM drafts) AS draftCount
      FROM sync_state WHERE owner_user_id IS NOT NULL`,
   );

@@ -117,11 +117,11 @@ async function loadSessionAndSiblings(transaction: Transaction, sessionId: strin
 export async function updateSessionIdentity(
   transaction: Transaction,
   sessionId: string,
-  identity: SessionIdentity,
+  identity: Partial<SessionIdentity>,
 ): Promise<void> {
   const { weekend, session, siblings } = await loadSessionAndSiblings(transaction, sessionId);
   await transaction.patchRecord('session', sessionId, identity);
-  if (identity.date === getSessionDate(session, weekend)) return;
+  if (!identity.date || identity.date === getSessionDate(session, weekend)) return;
   await saveSessionOrder(transaction, siblings, sessionId, findInsertionIndex(weekend, siblings, identity.date));
   await includeSessionInWeekend(transaction, weekend, identity.date);
 }

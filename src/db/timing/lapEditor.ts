@@ -4,8 +4,14 @@ import type { Reader, Transaction } from '../database';
 import { deleteDraft, loadDraft } from '../drafts';
 import { loadTimedSession, saveSessionLaps, type TimedSession } from './sessionLaps';
 
+interface LapEditorDraft {
+  /** The stored laps when editing began. */
+  baseLaps: Lap[];
+  rows: LapDraft[];
+}
+
 export interface LapEditorData extends TimedSession {
-  draft: LapDraft[] | null;
+  draft: LapEditorDraft | null;
 }
 
 export function getLapDraftKey(sessionId: string): string {
@@ -15,7 +21,7 @@ export function getLapDraftKey(sessionId: string): string {
 export async function loadLapEditor(reader: Reader, sessionId: string): Promise<LapEditorData | null> {
   const [timedSession, draft] = await Promise.all([
     loadTimedSession(reader, sessionId),
-    loadDraft<LapDraft[]>(reader, getLapDraftKey(sessionId)),
+    loadDraft<LapEditorDraft>(reader, getLapDraftKey(sessionId)),
   ]);
   return timedSession && { ...timedSession, draft };
 }

@@ -3,7 +3,8 @@ import { BASE_VALUES, createRaceWeekend, setLocalTime } from '../../../test/supp
 import { buildVehicle } from '../../../test/support/recordBuilders';
 import { saveSessionSetup } from '../sessions/sessionSetupWrites';
 import { loadSessionDetail } from '../sessions/sessionTimeline';
-import { startRacing, updateWeekend } from './weekendWrites';
+import { startRacing } from './startRacing';
+import { updateWeekend } from './weekendWrites';
 
 async function startRacingAt({ database, vehicle }, track, baseSetupId = null) {
   const sessionId = await database.runTransaction((transaction) =>
@@ -48,6 +49,13 @@ describe('startRacing', () => {
     const fixture = await createRaceWeekend(2);
     const { entry } = await startRacingAt(fixture, 'cedar ridge  speedway');
     expect(entry.session.id).toBe(fixture.sessionIds[1]);
+  });
+
+  test('starts the next day of a continued weekend from a chosen setup', async () => {
+    const fixture = await createRacedVehicle();
+    setLocalTime('2026-06-13T15:00');
+    const { entries } = await startRacingAt(fixture, 'Cedar Ridge Speedway', fixture.baseSetup.id);
+    expect(entries.map((entry) => entry.setup.values.top_wing_angle)).toEqual([24, 30, 24]);
   });
 
   test('continues the weekend that ended yesterday at that track', async () => {

@@ -1,13 +1,9 @@
-import { addDays, toCalendarDate } from '@crossweight/core/dates/calendarDates';
 import type { RecordData, RecordInput } from '@crossweight/core/records/recordTypes';
-import { deriveTrackKey } from '@crossweight/core/tracks/trackKey';
 import { rescheduleSessionDate } from '@crossweight/core/weekends/sessionDates';
-import { getCurrentRaceDay } from '@crossweight/core/weekends/weekendStatus';
 import type { Transaction } from '../database';
-import { getRecord, listRecords } from '../records';
+import { getRecord } from '../records';
 import { requireFound } from '../requireFound';
-import { listSessions, loadSessionTimeline } from '../sessions/sessionTimeline';
-import { addSession, proposeSession } from '../sessions/sessionWrites';
+import { listSessions } from '../sessions/sessionTimeline';
 
 /** Creates the weekends of one meeting, links the first to `scheduleEventId`, and returns their ids. */
 export async function createWeekends(
@@ -37,41 +33,4 @@ export async function updateWeekend(
         date: rescheduleSessionDate(date, weekend, { ...weekend, ...patch }),
       });
   }
-}
-
-interface RaceStart {
-  vehicleId: string;
-  track: string;
-  /** `null` starts as last raced. */
-  baseSetupId: string | null;
-}
-
-/** Continues the vehicle's open weekend at this track, also one that ended yesterday, or creates today's. */
-async function findOrCreateWeekend(transaction: Transaction, start: RaceStart, today: string): Promise<string> {
-  const openWeekends = await listRecords(transaction, 'weekend', {
-    where: "end_date >= ? AND start_date <= ? AND vehicle_id = ? AND status <> 'completed'",
-    parameters: [addDays(today, -1), today, start.vehicleId],
-    orderBy: 'end_date DESC',
-  });
-  const weekend = openWeekends.find(({ track }) => deriveTrackKey(track) === deriveTrackKey(start.track));
-  if (!weekend) {
-    const weekendId = transaction.generateId();
-    await transaction.saveRecord('weekend', weekendId, { ...start, startDate: today, endDate: today });
-    return weekendId;
-  }
-  if (start.baseSetupId && weekend.status === 'planned') {
-    await transaction.patchRecord('weekend', weekend.id, { baseSetupId: start.baseSetupId });
-  }
-  return weekend.id;
-}
-
-/** Returns the id of today's latest session at the track, adding the weekend and the session as needed. */
-export async function startRacing(transaction: Transaction, start: RaceStart): Promise<string> {
-  const nowMs = Date.now();
-  const weekendId = await findOrCreateWeekend(transaction, start, toCalendarDate(nowMs));
-  const timeline = requireFound(await loadSessionTimeline(transaction, weekendId), 'weekend', weekendId);
-  const raceDay = getCurrentRaceDay(nowMs);
-  const date = raceDay < timeline.weekend.startDate ? timeline.weekend.startDate : raceDay;
-  const latestEntry = timeline.entries.findLast((entry) => entry.session.date === date);
-  return latestEntry?.session.id ?? addSession(transaction, weekendId, proposeSession(timeline, raceDay, date));
 }

@@ -2,6 +2,7 @@ import type { AccountUser, SignInResult } from '@crossweight/core/accounts/schem
 import { useTranslation } from 'react-i18next';
 import { findLocalNotebook, type LocalNotebook } from '../../db/account/localNotebook';
 import { transferNotebook } from '../../db/account/transferNotebook';
+import { wasSignInRejected } from '../../device/storedSignIn';
 import { describeLocalNotebook } from '../../i18n/accountMessages';
 import { acceptSignIn } from '../../stores/accountStore';
 import { askChoice } from '../../stores/dialogStore';
@@ -12,9 +13,10 @@ export function useSignInCompletion() {
   const { t } = useTranslation('account');
   const database = useDatabase();
 
-  function askNotebookAction(notebook: LocalNotebook, user: AccountUser): Promise<'erase' | 'transfer' | null> {
+  async function askNotebookAction(notebook: LocalNotebook, user: AccountUser): Promise<'erase' | 'transfer' | null> {
     const eraseOption = { value: 'erase', label: t('localNotebook.eraseAndSignIn'), variant: 'destructive' } as const;
-    if (notebook.ownerEmail !== user.email) {
+    // An address proves nothing, so a notebook whose owner signed out never moves to another account.
+    if (notebook.ownerEmail !== user.email || !(await wasSignInRejected(notebook.ownerUserId))) {
       return askChoice({
         title: t('localNotebook.eraseTitle'),
         message: describeLocalNotebook(notebook, t('localNotebook.eraseWarning')),

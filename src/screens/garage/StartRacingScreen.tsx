@@ -10,7 +10,7 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { LastTimeHere } from '../../components/tracks/LastTimeHere';
 import { TrackField, trackNameSchema } from '../../components/weekends/TrackField';
 import { loadVehicleDetail, VEHICLE_DETAIL_TABLES, type VehicleDetail } from '../../db/vehicles/vehicleQueries';
-import { startRacing } from '../../db/weekends/weekendWrites';
+import { startRacing } from '../../db/weekends/startRacing';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useLiveQuery } from '../../hooks/useLiveQuery';

@@ -1,5 +1,6 @@
 import { appendLapDraft, createLapDrafts } from '@crossweight/core/laps/lapDrafts';
 import type { Lap } from '@crossweight/core/records/lapSet';
+import { isJsonEqual } from '@crossweight/core/sync/json';
 import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,8 +54,8 @@ function LapEditor({ session, laps, draft: storedDraft }: LapEditorData) {
   }
 
   async function saveLaps(editedLaps: Lap[]) {
-    // A draft with fewer rows than the session has laps is older than an import or a sync.
-    const hasUnseenLaps = editedLaps.length === 0 || (draft !== null && draft.length < laps.length);
+    // An import or a sync may have changed the laps since the draft began.
+    const hasUnseenLaps = editedLaps.length === 0 || (draft !== null && hasLaps && !isJsonEqual(draft.baseLaps, laps));
     const action = editedLaps.length === 0 ? 'remove' : 'replace';
     const confirmation = {
       title: t(`editor.${action}Title`, { count: laps.length }),
@@ -89,7 +90,7 @@ function LapEditor({ session, laps, draft: storedDraft }: LapEditorData) {
         />
       ) : (
         <LapDraftList
-          drafts={draft ?? (hasLaps ? createLapDrafts(laps) : appendLapDraft([]))}
+          drafts={draft?.rows ?? (hasLaps ? createLapDrafts(laps) : appendLapDraft([]))}
           header={
             <>
               {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
@@ -103,7 +104,7 @@ function LapEditor({ session, laps, draft: storedDraft }: LapEditorData) {
               </Row>
             </>
           }
-          onChange={setDraft}
+          onChange={(rows) => setDraft({ baseLaps: draft?.baseLaps ?? laps, rows })}
           onSave={saveLaps}
         />
       )}
