@@ -31,6 +31,9 @@ export function resolveTerm(term: SymptomId | VagueTerm, location: Location, dis
   switch (term) {
     case 'noGrip':
       return resolveLostGrip(location, 'noSideBite');
+    case 'noSideBite':
+      // On dirt, side bite is the rear's by definition.
+      return axle === 'front' || (axle && discipline !== 'dirt_oval') ? resolveLostGrip(location, term) : term;
     case 'noTraction':
       return resolveLostGrip(location, 'noDrive');
     case 'nervous':

@@ -76,7 +76,8 @@ export const BALANCE_LEXICON = compileLexicon<Term>([
     (take|drag|send) to (curb|kerb|wall|fence|outside),
     (no|lack|need more|want more) (mid corner|initial|on power|off power|entry|exit)(?=[.]|$|and|but), wheel crank,
     (no|lack) front (go|entry|through), front ~ slide (up|wide|out), (break|kick|throw) rear (loose|out) to,
-    steer wide, (steering|rotation|turn in) ~ (lack|weak|poor|missing), (rf|front) tire? hottest`,
+    steer wide, (steering|rotation|turn in) ~ (lack|weak|poor|missing), (rf|front) tire? hottest,
+    resist (turn|rotate), scrub front`,
   ],
   [
     'snap',
@@ -85,7 +86,7 @@ export const BALANCE_LEXICON = compileLexicon<Term>([
   ],
   [
     'noDrive',
-    `LACK (forward|rear|exit|straight line)? drive, LACK forward GRIP, forward (bite|traction|drive), wheelspin,
+    `LACK (forward|rear|exit|straight line)? drive(?!in (deep|hard)|deep|hard), LACK forward GRIP, forward (bite|traction|drive), wheelspin,
     spin up, (spin|light up|light|blow|smoke|buzz|haze|burn off|break) ~ (tire|wheel) (loose|up)?,
     (tire|wheel|rear) (only|simply)? spin(?!out|around), light up rear, rear light up, not (to|rear to?)? hook up?,
     not (put|lay)? GAS (down|to ground), not (go|drive|move) forward, not (drive|launch|dig) (off|out),

@@ -28,7 +28,8 @@ const MOTORCYCLE_LEXICON = compileLexicon<Term>([
     `(heavy|slow|sluggish|not) (to|on|in)? (tip|flick|transition), (steer|turn in|handle) too? heavy,
     (effort|muscle|wrestle|heavy) ~ (turn|steer|direction|corner|chicane|side to side|esses),
     (fight|force|wrestle|muscle|work) ~ (lean|turn|tip|over|into corner), truck, barge, effort,
-    (heavy|slow) (steering|side to side|to change), not (change direction|side to side|over in)`,
+    (heavy|slow) (steering|side to side|to change), not (change direction|side to side|over in),
+    strength to`,
   ],
   [
     'packing',

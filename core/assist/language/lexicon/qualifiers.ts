@@ -20,7 +20,7 @@ export const PHASE_LEXICON = compileLexicon<CornerPhase[]>([
   [
     ['exit'],
     `exit, off, out of ~ (corner|hairpin|chicane|sweeper|#|two|four), (?<!rear)come out, (drive|power|accelerate) out,
-    (after|past) apex, leave corner, track out, restart, onto (straight|straightaway)`,
+    (after|past) apex, (?<=apex|middle|center)out, leave corner, track out, restart, onto (straight|straightaway)`,
   ],
   [
     ['entry', 'middle', 'exit'],

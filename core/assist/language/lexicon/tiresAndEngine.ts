@@ -19,7 +19,8 @@ export const TIRE_AND_ENGINE_LEXICON = compileLexicon<Term>([
     (tire|sidewall) ~ (roll (over|under|onto|on)|fold|squirm|flex), roll ~ sidewall,
     (inside|inner) and (outside|outer) ~ HOT, (rr|lr|rf) ~ (fold|roll under),
     # (psi|pound|lb|bar) (under|below|short|too low|low|shy), (under|below) ~ target (hot)? pressure,
-    not (reach|hit) ~ pressure, pinch flat, (dent|ding) rim, (pressure|psi) # (under|below)`,
+    not (reach|hit) ~ pressure, pinch flat, (dent|ding) rim, (pressure|psi) # (under|below),
+    (cooler|colder|coolest) (in|at) (center|middle)`,
   ],
   [
     'innerEdgeHot',
@@ -60,7 +61,7 @@ export const TIRE_AND_ENGINE_LEXICON = compileLexicon<Term>([
     'overRevving',
     `on rev? (limiter|chip|redline),
     (hit|bounce|bang|into|against|reach|ride|sit|tag|bury|kiss|smash) ~ (limiter|chip|rev limit|redline), limiter,
-    overrev, run out of (gear|rev|rpm), (rev|wind|top|max|tap|peak) out, EXCESS (rpm|rev|gear), (rpm|rev) ~ too high,
+    overrev, run? out of (gear|rev|rpm), (rev|wind|top|max|tap|peak) out, EXCESS (rpm|rev|gear), (rpm|rev) ~ too high,
     gear ~ too (short|low), undergeared, scream ~ (straight|before|halfway|early),
     need (another|extra|taller|longer) gear, (wound|revved|maxed|tapped) out ~ (straight|before|halfway|early),
     scream, (motor|engine) ~ (done|finished|out of breath|run out|wound|flatten|nose over|sign off), valve float,
@@ -103,7 +104,8 @@ export const TIRE_AND_ENGINE_LEXICON = compileLexicon<Term>([
     plug ~ (black|wet|sooty|oily), (black|sooty|wet|oily) ~ plug, foul, too fat, spooge,
     smoke ~ (exhaust|pipe|heavily|too much), EXCESS smoke, gurgle, black smoke,
     (motor|engine|run|jet|carb|mixture) fat, not clean (out|up), egt ~ (low|cold), (stumble|stutter) ~ (smoke|wet),
-    piston ~ wet`,
+    piston ~ wet,
+    (heavy|thick) smoke`,
   ],
   [
     'noTopSpeed',
@@ -112,7 +114,8 @@ export const TIRE_AND_ENGINE_LEXICON = compileLexicon<Term>([
     (slow|passed|pulled|out of (speed|steam|breath)|LACK (speed|time|ground)) ~ (straight|straightaway),
     (lose|down|give up|give away|short) # (kph|mph|km h|kmh|k), # (kph|mph|kmh) (down|slower|slow),
     (drive|blow|walk|fly|pull|motor|drag) (by|past|away) ~ straight,
-    (killed|eaten|murdered|mugged|gapped|walked|sitting duck|lose out) ~ (straight|straightaway), draggy`,
+    (killed|eaten|murdered|mugged|gapped|walked|sitting duck|lose out) ~ (straight|straightaway), draggy,
+    low top speed, EXCESS downforce`,
   ],
   [
     'engineCold',
