@@ -1,5 +1,5 @@
 import { getTemplate } from '../templates/templates';
-import { makeLabelUnique, proposeNextLabel } from './sessionLabels';
+import { isDuplicateSession, makeLabelUnique, proposeNextLabel } from './sessionLabels';
 
 const FRIDAY = '2026-06-12';
 const SATURDAY = '2026-06-13';
@@ -28,4 +28,9 @@ test.each([
 ])('makeLabelUnique turns %s on %s into %s', (label, date, expectedLabel) => {
   const sessions = ['Heat', 'Heat 2'].map((usedLabel) => ({ label: usedLabel, type: 'heat', date: FRIDAY }));
   expect(makeLabelUnique(label, sessions, date)).toBe(expectedLabel);
+});
+
+test('isDuplicateSession marks only the later of two sessions with the same name and date', () => {
+  const sessions = [FRIDAY, FRIDAY, SATURDAY].map((date) => ({ label: 'Heat', type: 'heat', date }));
+  expect(sessions.map((session) => isDuplicateSession(sessions, session))).toEqual([false, true, false]);
 });

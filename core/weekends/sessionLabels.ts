@@ -35,6 +35,14 @@ export function makeLabelUnique(label: string, sessions: DatedSession[], date: s
   return uniqueLabel;
 }
 
+/** True if an earlier session has the same name and date, as when two devices each add "Heat" without signal. */
+export function isDuplicateSession(sessions: DatedSession[], session: DatedSession): boolean {
+  return (
+    session.label !== null &&
+    sessions.find(({ label, date }) => label === session.label && date === session.date) !== session
+  );
+}
+
 /** The label that usually follows the last of `sessions`. After the last label, a new day starts the program again. */
 export function proposeNextLabel(labels: SessionLabel[], sessions: DatedSession[], date: string): SessionLabel {
   const firstLabel = labels.find(({ isOptional }) => !isOptional) ?? DEFAULT_LABEL;

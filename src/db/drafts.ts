@@ -26,3 +26,8 @@ export async function deleteRecordDrafts(transaction: Transaction, recordIds: re
     [JSON.stringify(recordIds)],
   );
 }
+
+export async function listDraftKeys(reader: Reader): Promise<string[]> {
+  const rows = await reader.queryRows<{ key: string }>('SELECT key FROM drafts');
+  return rows.map((row) => row.key);
+}

@@ -1,7 +1,6 @@
 import type { Vehicle } from '@crossweight/core/records/vehicle';
 import { useTranslation } from 'react-i18next';
 import { countVehicleRecords, deleteVehicle, setVehicleArchived } from '../db/vehicles/vehicleDeletion';
-import { returnToGarage } from '../navigation/returnToTabs';
 import { askChoice } from '../stores/dialogStore';
 import { useAppNavigation } from './useAppNavigation';
 import { useDatabase } from './useDatabase';
@@ -35,7 +34,7 @@ export function useVehicleDeletion() {
         choice === 'delete'
           ? deleteVehicle(transaction, vehicle.id)
           : setVehicleArchived(transaction, vehicle.id, true),
-      () => returnToGarage(navigation),
+      () => navigation.popToTop(),
     );
   };
 }

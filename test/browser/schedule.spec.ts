@@ -75,8 +75,7 @@ test('offline, a race starts its weekend and then opens it', async ({ account, o
   await pressButton(page, 'Start weekend');
   await pressButton(page, 'Save');
   await expectHeading(page, 'Cedar Ridge');
-  await selectTab(page, 'Schedule');
-  await getRaces(page).click();
+  await pressButton(page, 'Back');
   await pressButton(page, 'Open weekend');
   await expectHeading(page, 'Cedar Ridge');
 });

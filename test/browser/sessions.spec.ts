@@ -167,3 +167,14 @@ test('a hot pressure reading gives the pressure gain', async ({ app }) => {
   await pressButton(app, 'Back');
   await expect(app.getByRole('button', { name: /^Readings/ })).toContainText('1 recorded');
 });
+
+test('an unsaved setup change is marked on its tab, on the Garage and when adding a session', async ({ app }) => {
+  await pressButton(app, /Last run/);
+  await typeIntoCell(app, 'RR cold pressure', '11');
+  await selectTab(app, 'Feedback');
+  await expect(app.getByRole('tab', { name: 'Setup Not saved' })).toBeVisible();
+  await pressButton(app, 'Back');
+  await expect(getScreen(app)).toContainText('Not saved: Setup');
+  await pressButton(app, 'Add session');
+  await expect(app.getByRole('dialog')).toContainText('Hot laps has setup changes that aren’t saved');
+});

@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import { getField } from './support/accountFlows';
 import { expect, pressButton, selectTab, test } from './support/fixtures';
+import { addVehicle } from './support/raceFlows';
 
 test('each tab has its own URL, which survives a reload', async ({ app }) => {
   await selectTab(app, 'Weekends');
@@ -70,4 +71,10 @@ test('a crashed screen offers a way back and keeps its draft', async ({ app, pag
 
   await pressButton(app, 'Add vehicle');
   await expect(getField(app, 'Name')).toHaveValue('Blue 360');
+});
+
+test("after saving a vehicle, the browser's Back button returns to the Garage", async ({ app }) => {
+  await addVehicle(app, 'Blue 360', 'Dirt oval', 'Midget');
+  await app.goBack();
+  await expect(app.getByRole('heading', { name: 'Garage' })).toBeVisible();
 });

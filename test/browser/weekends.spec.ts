@@ -37,7 +37,7 @@ for (const { timezoneId, offset } of [
       await app.goto(url);
     }
 
-    await openAt('12T00:30', '/app/weekend-form');
+    await openAt('12T00:30', '/app/weekends/weekend-form');
     await expect(app.getByLabel('Start date')).toHaveValue('2026-06-12');
     await getField(app, 'Track').fill('Cedar Ridge');
     await app.getByLabel('End date').fill('2026-06-13');

@@ -12,8 +12,8 @@ export function defineKartFrontEnd(): FieldGroup {
     defineSection('Front width and height', [
       defineField(
         'front_width_spacers',
-        'Front width',
-        defineNumber('mm', [0, 70], 5, describeSteps('Narrower', 'Wider', 'Spacers inside each hub')),
+        'Front spacers',
+        defineNumber('mm', [0, 70], 5, describeSteps('Narrower', 'Wider', 'Inside each hub; sets the front width')),
       ),
       defineField('chassis_height_front', 'Front chassis height', defineChoice(CHASSIS_HEIGHTS)),
       defineField(

@@ -2,10 +2,15 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { radius, space, targetSize } from '../../theme/tokens';
 import { AppText } from './AppText';
-import type { SelectProps } from './ChipGroup';
+import type { SelectOption, SelectProps } from './ChipGroup';
 import { Touchable } from './Touchable';
 
-export function SegmentedTabs<Value extends string>({ label, options, value, onChange }: SelectProps<Value>) {
+interface SegmentedTabsProps<Value> extends SelectProps<Value> {
+  /** `note` is a warning under the label. */
+  options: readonly (SelectOption<Value> & { note?: string })[];
+}
+
+export function SegmentedTabs<Value extends string>({ label, options, value, onChange }: SegmentedTabsProps<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
@@ -27,6 +32,11 @@ export function SegmentedTabs<Value extends string>({ label, options, value, onC
             >
               {option.label}
             </AppText>
+            {option.note !== undefined && (
+              <AppText variant="label" color="warning" maxFontSizeMultiplier={1} style={styles.label}>
+                {option.note}
+              </AppText>
+            )}
           </Touchable>
         );
       })}

@@ -15,8 +15,9 @@ import { PillButton } from '../common/PillButton';
 import { Column, Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { AddSessionSheet } from '../session/AddSessionSheet';
+import { UnsavedTag } from '../session/UnsavedTag';
 
-export function RacingNowCard({ timeline }: { timeline: SessionTimeline }) {
+export function RacingNowCard({ timeline, draftKeys }: { timeline: SessionTimeline; draftKeys: string[] }) {
   const { t } = useTranslation(['garage', 'weekends']);
   const navigation = useAppNavigation();
   const [isAddingSession, setIsAddingSession] = useState(false);
@@ -35,6 +36,7 @@ export function RacingNowCard({ timeline }: { timeline: SessionTimeline }) {
                   {joinDetails(t('racingNow.title'), vehicle.name)}
                 </AppText>
                 <AppText variant="subtitle">{weekend.track}</AppText>
+                <UnsavedTag sessions={entries.map((entry) => entry.session)} draftKeys={draftKeys} />
               </Column>
               <Icon name="chevron-forward" size={18} color="muted" />
             </Row>

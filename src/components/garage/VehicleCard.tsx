@@ -1,7 +1,7 @@
 import { formatDate } from '@crossweight/core/dates/calendarDates';
 import { getClassName } from '@crossweight/core/templates/catalog';
 import { useTranslation } from 'react-i18next';
-import type { VehicleSummary } from '../../db/vehicles/vehicleQueries';
+import type { GarageVehicle } from '../../db/vehicles/garage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -10,7 +10,7 @@ import { Column, Row } from '../common/Stack';
 import { PartWarningBadge } from '../parts/PartWarningBadge';
 import { NumberPlate } from './NumberPlate';
 
-export function VehicleCard({ vehicle, today }: { vehicle: VehicleSummary; today: string }) {
+export function VehicleCard({ vehicle, today }: { vehicle: GarageVehicle; today: string }) {
   const { t } = useTranslation('garage');
   const navigation = useAppNavigation();
 
@@ -32,7 +32,7 @@ export function VehicleCard({ vehicle, today }: { vehicle: VehicleSummary; today
         </Column>
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
-      {!vehicle.archivedAt && <PartWarningBadge vehicleId={vehicle.id} />}
+      <PartWarningBadge warnings={vehicle.partWarnings} />
     </Panel>
   );
 }

@@ -2,10 +2,8 @@ import { type Vehicle, vehicleSchema } from '@crossweight/core/records/vehicle';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useVehicleDeletion } from '../../hooks/useVehicleDeletion';
-import { returnToVehicle } from '../../navigation/returnToTabs';
 import { ActionBar } from '../common/ActionBar';
 import { DraftNotice } from '../common/DraftNotice';
 import { FormTextField } from '../common/FormFields';
@@ -24,9 +22,8 @@ const formSchema = vehicleSchema.pick({ templateId: true, notes: true }).extend(
 });
 
 /** `vehicle` is `null` for a new one. */
-export function VehicleForm({ vehicle }: { vehicle: Vehicle | null }) {
+export function VehicleForm({ vehicle, onSaved }: { vehicle: Vehicle | null; onSaved: (vehicleId: string) => void }) {
   const { t } = useTranslation(['garage', 'common']);
-  const navigation = useAppNavigation();
   const confirmVehicleDeletion = useVehicleDeletion();
   const { control, submitForm, isDraftRestored, discardDraft } = useDraftForm({
     draftKey: `vehicle:${vehicle?.id ?? 'new'}`,
@@ -44,17 +41,14 @@ export function VehicleForm({ vehicle }: { vehicle: Vehicle | null }) {
     if (vehicle) {
       return submitForm(
         (transaction, _values, touchedValues) => transaction.patchRecord('vehicle', vehicle.id, touchedValues),
-        navigation.goBack,
+        () => onSaved(vehicle.id),
       );
     }
-    return submitForm(
-      async (transaction, values) => {
-        const vehicleId = transaction.generateId();
-        await transaction.saveRecord('vehicle', vehicleId, { ...values, createdAt: new Date().toISOString() });
-        return vehicleId;
-      },
-      (vehicleId) => returnToVehicle(navigation, vehicleId),
-    );
+    return submitForm(async (transaction, values) => {
+      const vehicleId = transaction.generateId();
+      await transaction.saveRecord('vehicle', vehicleId, { ...values, createdAt: new Date().toISOString() });
+      return vehicleId;
+    }, onSaved);
   }
 
   return (

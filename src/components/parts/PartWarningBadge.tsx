@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { listPartWarnings, PART_TABLES } from '../../db/parts/partSummaries';
-import { useToday } from '../../hooks/useCurrentTime';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import type { PartWarning } from '../../db/parts/partSummaries';
 import { Row } from '../common/Stack';
 import { Tag } from '../common/Tag';
 import { LIFE_APPEARANCE } from './lifeAppearance';
 import { describeWarning } from './partText';
 
 /** The most worn part of a vehicle, for a row that is itself a button. */
-export function PartWarningBadge({ vehicleId }: { vehicleId: string }) {
+export function PartWarningBadge({ warnings }: { warnings: PartWarning[] }) {
   const { t } = useTranslation('parts');
-  const [warning, ...otherWarnings] = useLiveQuery(PART_TABLES, listPartWarnings, vehicleId, useToday()).data ?? [];
+  const [warning, ...otherWarnings] = warnings;
   if (!warning) return null;
   const { tone, icon } = LIFE_APPEARANCE[warning.gauge.status];
   return (

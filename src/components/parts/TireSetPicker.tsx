@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listTireSetChoices } from '../../db/parts/partList';
 import { PART_TABLES } from '../../db/parts/partSummaries';
@@ -26,6 +27,21 @@ export function TireSetPicker({ vehicleId, value, onChange }: TireSetPickerProps
   const tireSets = keepPreviousData(query).data ?? [];
   const selected = tireSets.find(({ part }) => part.id === value);
 
+  const idsBeforeAddingRef = useRef<string[] | null>(null);
+  const selectAddedSet = useEffectEvent((currentSets: typeof tireSets) => {
+    const knownIds = idsBeforeAddingRef.current;
+    const addedSet = knownIds && currentSets.find(({ part }) => !knownIds.includes(part.id));
+    if (!addedSet) return;
+    idsBeforeAddingRef.current = null;
+    onChange(addedSet.part.id);
+  });
+  useEffect(() => selectAddedSet(query.data ?? []), [query.data]);
+
+  function addTireSet() {
+    idsBeforeAddingRef.current = tireSets.map(({ part }) => part.id);
+    navigation.navigate('PartForm', { vehicleId, kind: 'tireSet' });
+  }
+
   return (
     <Section title={t('tireSet')}>
       <ChipGroup label={t('tireSet')}>
@@ -40,12 +56,7 @@ export function TireSetPicker({ vehicleId, value, onChange }: TireSetPickerProps
             onPress={() => onChange(part.id)}
           />
         ))}
-        <ChoiceChip
-          role="button"
-          icon="add"
-          label={t('tirePicker.newSet')}
-          onPress={() => navigation.navigate('PartForm', { vehicleId, kind: 'tireSet' })}
-        />
+        <ChoiceChip role="button" icon="add" label={t('tirePicker.newSet')} onPress={addTireSet} />
       </ChipGroup>
       {selected && (
         <Row wraps>

@@ -1,29 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import type { SessionDetail } from '../../db/sessions/sessionTimeline';
-import { findOrAddCounterpartSession, type MeetingEntry } from '../../db/weekends/meeting';
-import { useWrite } from '../../hooks/useWrite';
+import type { MeetingEntry } from '../../db/weekends/meeting';
 import { ChipSelect } from '../common/ChipGroup';
 
 interface MeetingSwitcherProps {
-  detail: SessionDetail;
   meetingEntries: MeetingEntry[];
-  onSwitch: (sessionId: string) => void;
+  weekendId: string;
+  onSwitch: (weekendId: string) => unknown;
 }
 
 /** Switches between the vehicles that race at one meeting. */
-export function MeetingSwitcher({ detail, meetingEntries, onSwitch }: MeetingSwitcherProps) {
+export function MeetingSwitcher({ meetingEntries, weekendId, onSwitch }: MeetingSwitcherProps) {
   const { t } = useTranslation('session');
-  const runWrite = useWrite();
   if (meetingEntries.length < 2) return null;
-  return (
-    <ChipSelect
-      scrolls
-      label={t('vehiclesAtMeeting')}
-      options={meetingEntries.map(({ weekendId, vehicleName }) => ({ value: weekendId, label: vehicleName }))}
-      value={detail.weekend.id}
-      onChange={(weekendId) =>
-        runWrite((transaction) => findOrAddCounterpartSession(transaction, weekendId, detail.entry.session), onSwitch)
-      }
-    />
-  );
+  const options = meetingEntries.map((entry) => ({ value: entry.weekendId, label: entry.vehicleName }));
+  return <ChipSelect scrolls label={t('vehiclesAtMeeting')} options={options} value={weekendId} onChange={onSwitch} />;
 }

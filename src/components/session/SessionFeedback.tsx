@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { saveRunReport } from '../../db/sessions/runReportWrites';
 import type { SessionDetail } from '../../db/sessions/sessionTimeline';
+import { getFeedbackDraftKey } from '../../db/sessions/unsavedDrafts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useUnitPreferences } from '../../hooks/useUnitPreferences';
@@ -33,7 +34,7 @@ export function SessionFeedback({ detail: { entry, vehicle } }: { detail: Sessio
   const template = getTemplate(vehicle.templateId);
   const readingCount = Object.keys(readings).length;
   const { control, submitForm, isDraftRestored, discardDraft } = useDraftForm({
-    draftKey: `feedback:${sessionId}`,
+    draftKey: getFeedbackDraftKey(sessionId),
     schema: useMemo(() => defineRunReportSchema(preferences), [preferences]),
     storedValues: buildRunReportValues(entry, preferences),
   });

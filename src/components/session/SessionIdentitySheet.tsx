@@ -10,6 +10,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { ChipGroup, ChipSelect } from '../common/ChipGroup';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { ModalSheet } from '../common/ModalSheet';
+import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';
@@ -19,6 +20,7 @@ const MAX_LABEL_LENGTH = 40;
 interface SessionIdentitySheetProps {
   title: string;
   submitLabel: string;
+  warning?: string;
   /** Without the session that is being edited. */
   timeline: SessionTimeline;
   identity: SessionIdentity;
@@ -31,6 +33,7 @@ interface SessionIdentitySheetProps {
 export function SessionIdentitySheet({
   title,
   submitLabel,
+  warning,
   timeline,
   identity,
   onChange,
@@ -55,6 +58,7 @@ export function SessionIdentitySheet({
       onClose={onClose}
       footer={<PillButton label={submitLabel} disabled={identity.label.trim() === ''} onPress={onSubmit} />}
     >
+      {warning !== undefined && <Notice tone="warning" message={warning} />}
       <ChipGroup role="radiogroup" label={t('identity.kind')}>
         {[...typesByLabel].map(([label, type]) => (
           <ChoiceChip

@@ -5,7 +5,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKeepAsBaseSetup } from '../../hooks/useKeepAsBaseSetup';
 import { useSessionDeletion } from '../../hooks/useSessionDeletion';
 import { joinDetails } from '../../i18n/joinDetails';
-import { returnToWeekend } from '../../navigation/returnToTabs';
 import { type MenuAction, showActionMenu } from '../../stores/dialogStore';
 import { printSheet } from '../sheet/printSheet';
 
@@ -21,12 +20,13 @@ export function useSessionMenu(onOpenSheet: (sheetName: SessionSheetName) => voi
     entry: { session, setup },
     entries,
     entryIndex,
+    frozenSetup,
     weekend,
     vehicle,
   }: SessionDetail): MenuAction[] {
     if (!setup) return [];
     const setupId = setup.id;
-    const leftSetupId = entries[entryIndex - 1]?.session.setupId;
+    const leftSetupId = entries[entryIndex - 1]?.session.setupId ?? (frozenSetup?.name ? frozenSetup.id : undefined);
     const printedSetup = { ...setup, name: joinDetails(getSessionName(session), weekend.track) };
     return [
       {
@@ -53,7 +53,7 @@ export function useSessionMenu(onOpenSheet: (sheetName: SessionSheetName) => voi
       {
         icon: 'flag-outline',
         label: t('menu.openWeekend'),
-        onPress: () => returnToWeekend(navigation, session.weekendId),
+        onPress: () => navigation.replace('WeekendDetail', { weekendId: session.weekendId }),
       },
       { icon: 'create-outline', label: t('menu.edit'), onPress: () => onOpenSheet('edit') },
       {

@@ -15,7 +15,9 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Panel } from '../common/Panel';
 import { Row } from '../common/Stack';
+import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
+import { UnsavedTag } from '../session/UnsavedTag';
 
 const MAX_LISTED_CHANGES = 3;
 
@@ -23,11 +25,13 @@ interface SessionCardProps {
   entry: TimelineEntry;
   template: ClassTemplate;
   isFastest: boolean;
+  isDuplicate: boolean;
+  draftKeys: string[];
   onMenuPress: () => void;
 }
 
-export function SessionCard({ entry, template, isFastest, onMenuPress }: SessionCardProps) {
-  const { t } = useTranslation('weekends');
+export function SessionCard({ entry, template, isFastest, isDuplicate, draftKeys, onMenuPress }: SessionCardProps) {
+  const { t } = useTranslation(['weekends', 'session']);
   const navigation = useAppNavigation();
   const preferences = useUnitPreferences();
   const { session, changes, firstRecorded, bestLapMs } = entry;
@@ -63,6 +67,12 @@ export function SessionCard({ entry, template, isFastest, onMenuPress }: Session
             {details}
           </AppText>
         )}
+        {isDuplicate && (
+          <Row>
+            <Tag tone="warning" icon="copy-outline" label={t('session:duplicate')} />
+          </Row>
+        )}
+        <UnsavedTag sessions={[session]} draftKeys={draftKeys} />
       </Touchable>
       <IconButton
         icon="ellipsis-vertical"

@@ -2,7 +2,7 @@ import { formatDateWithWeekday } from '@crossweight/core/dates/calendarDates';
 import type { Session } from '@crossweight/core/records/session';
 import { getTemplate } from '@crossweight/core/templates/templates';
 import { getSessionDate } from '@crossweight/core/weekends/sessionDates';
-import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
+import { getSessionName, isDuplicateSession } from '@crossweight/core/weekends/sessionLabels';
 import { findBestLapMs } from '@crossweight/core/weekends/timeline';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +16,23 @@ import { EditSessionSheet } from '../session/EditSessionSheet';
 import { SessionCard } from './SessionCard';
 
 /** A weekend's sessions, grouped by day. */
-export function SessionList({ timeline, today }: { timeline: SessionTimeline; today: string }) {
+export function SessionList({
+  timeline,
+  draftKeys,
+  today,
+}: {
+  timeline: SessionTimeline;
+  draftKeys: string[];
+  today: string;
+}) {
   const { t } = useTranslation('session');
   const runWrite = useWrite();
   const confirmSessionDeletion = useSessionDeletion();
   const [editedSession, setEditedSession] = useState<Session | null>(null);
   const { weekend, vehicle, entries } = timeline;
   const bestLapMs = findBestLapMs(entries);
-  const dates = entries.map((entry) => getSessionDate(entry.session, weekend));
+  const sessions = entries.map((entry) => entry.session);
+  const dates = sessions.map((session) => getSessionDate(session, weekend));
 
   function showSessionMenu(session: Session, index: number) {
     const moveInDirection = (direction: 'earlier' | 'later') =>
@@ -56,6 +65,8 @@ export function SessionList({ timeline, today }: { timeline: SessionTimeline; to
             entry={entry}
             template={getTemplate(vehicle.templateId)}
             isFastest={entry.bestLapMs === bestLapMs}
+            isDuplicate={isDuplicateSession(sessions, entry.session)}
+            draftKeys={draftKeys}
             onMenuPress={() => showSessionMenu(entry.session, index)}
           />
         </Fragment>

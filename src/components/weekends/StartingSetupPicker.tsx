@@ -17,7 +17,7 @@ export function StartingSetupPicker({ vehicle, track, namesVehicle, setupId, onC
   const title = namesVehicle ? t('form.vehicleStartsFrom', { name: vehicle.name }) : t('form.startFrom');
 
   const options: SelectOption<string | null>[] = vehicle.baseSetups.map(({ id, name }) => ({ value: id, label: name }));
-  if (vehicle.lastSessionDate) options.push({ value: null, label: t('form.asLastRaced') });
+  if (vehicle.lastSessionDate) options.unshift({ value: null, label: t('form.asLastRaced') });
   if (options.length === 0) options.push({ value: null, label: t('form.emptySheet') });
 
   return (

@@ -5,7 +5,6 @@ import { createWeekends, updateWeekend } from '../../db/weekends/weekendWrites';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { returnToWeekend } from '../../navigation/returnToTabs';
 import type { WeekendPrefill } from '../../navigation/routes/weekends';
 import { ActionBar } from '../common/ActionBar';
 import { ChipGroup } from '../common/ChipGroup';
@@ -68,7 +67,7 @@ export function WeekendForm({ data, prefill }: { data: WeekendFormData; prefill:
         }));
         return createWeekends(transaction, weekends, prefill.scheduleEventId);
       },
-      ([weekendId]) => weekendId && returnToWeekend(navigation, weekendId),
+      ([weekendId]) => weekendId && navigation.replace('WeekendDetail', { weekendId }),
     );
   }
 

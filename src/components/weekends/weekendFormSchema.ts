@@ -48,6 +48,8 @@ export function buildWeekendFormValues(
     endDate: startDate,
     weatherNotes: '',
     vehicleIds: vehicles.map(({ id }) => id).filter((id) => vehicles.length === 1 || id === prefill.vehicleId),
-    baseSetupIds: Object.fromEntries(vehicles.map(({ id, baseSetups }) => [id, baseSetups[0]?.id ?? null])),
+    baseSetupIds: Object.fromEntries(
+      vehicles.map(({ id, baseSetups, lastSessionDate }) => [id, lastSessionDate ? null : (baseSetups[0]?.id ?? null)]),
+    ),
   };
 }

@@ -77,13 +77,11 @@ export async function addSession(
   const sessionId = transaction.generateId();
   const setupId = deriveSessionSetupId(sessionId);
   const startedAt = date === raceDay ? now.toISOString() : null;
-  // The tires stay on the vehicle until the racer picks another set.
-  const tireSetId = sessions[index - 1]?.tireSetId;
   await transaction.saveRecords([
     {
       type: 'session',
       id: sessionId,
-      data: { weekendId, setupId, label, type, date, startedAt, tireSetId, order: index + 1 },
+      data: { weekendId, setupId, label, type, date, startedAt, order: index + 1 },
     },
     {
       type: 'setup',

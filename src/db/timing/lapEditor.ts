@@ -18,6 +18,10 @@ export function getLapDraftKey(sessionId: string): string {
   return `laps:${sessionId}`;
 }
 
+export function getResultDraftKey(sessionId: string): string {
+  return `sessionResult:${sessionId}`;
+}
+
 export async function loadLapEditor(reader: Reader, sessionId: string): Promise<LapEditorData | null> {
   const [timedSession, draft] = await Promise.all([
     loadTimedSession(reader, sessionId),

@@ -1,12 +1,31 @@
 import type { Reader } from '../database';
+import { listDraftKeys } from '../drafts';
+import { listPartWarnings, type PartWarning } from '../parts/partSummaries';
 import { listRecords } from '../records';
-import { loadSessionTimeline, type SessionTimeline } from '../sessions/sessionTimeline';
+import { loadSessionTimeline, type SessionTimeline, TIMELINE_TABLES } from '../sessions/sessionTimeline';
 import { listVehicleSummaries, type VehicleSummary } from './vehicleQueries';
+
+export const GARAGE_TABLES = [...TIMELINE_TABLES, 'parts', 'drafts'] as const;
+
+export interface GarageVehicle extends VehicleSummary {
+  partWarnings: PartWarning[];
+}
 
 export interface Garage {
   runningTimelines: SessionTimeline[];
-  vehicles: VehicleSummary[];
-  archivedVehicles: VehicleSummary[];
+  draftKeys: string[];
+  vehicles: GarageVehicle[];
+  archivedVehicles: GarageVehicle[];
+}
+
+async function listGarageVehicles(reader: Reader, today: string): Promise<GarageVehicle[]> {
+  const vehicles = await listVehicleSummaries(reader);
+  return Promise.all(
+    vehicles.map(async (vehicle) => ({
+      ...vehicle,
+      partWarnings: vehicle.archivedAt ? [] : await listPartWarnings(reader, vehicle.id, today),
+    })),
+  );
 }
 
 async function listRunningTimelines(
@@ -25,15 +44,17 @@ async function listRunningTimelines(
     .sort((first, second) => Date.parse(first.vehicle.createdAt) - Date.parse(second.vehicle.createdAt));
 }
 
-/** One query, so that the "Racing now" cards never push the vehicles down under the user's thumb. */
+/** One query, so that nothing arrives late and moves a row under the user's thumb. */
 export async function loadGarage(reader: Reader, today: string, earliestRunningEndDate: string): Promise<Garage> {
-  const [runningTimelines, summaries] = await Promise.all([
+  const [runningTimelines, draftKeys, vehicles] = await Promise.all([
     listRunningTimelines(reader, today, earliestRunningEndDate),
-    listVehicleSummaries(reader),
+    listDraftKeys(reader),
+    listGarageVehicles(reader, today),
   ]);
   return {
     runningTimelines,
-    vehicles: summaries.filter((vehicle) => !vehicle.archivedAt),
-    archivedVehicles: summaries.filter((vehicle) => vehicle.archivedAt),
+    draftKeys,
+    vehicles: vehicles.filter((vehicle) => !vehicle.archivedAt),
+    archivedVehicles: vehicles.filter((vehicle) => vehicle.archivedAt),
   };
 }

@@ -2,7 +2,13 @@ import type { Session } from '@crossweight/core/records/session';
 import type { Weekend } from '@crossweight/core/records/weekend';
 import { deriveTrackKey } from '@crossweight/core/tracks/trackKey';
 import type { Reader, Transaction } from '../database';
-import { listSessions, loadSessionDetail } from '../sessions/sessionTimeline';
+import { listDraftKeys } from '../drafts';
+import {
+  listSessions,
+  loadSessionDetail,
+  loadSessionTimeline,
+  type SessionTimeline,
+} from '../sessions/sessionTimeline';
 import { addSession } from '../sessions/sessionWrites';
 
 export interface MeetingEntry {
@@ -20,6 +26,17 @@ async function listMeetingEntries(reader: Reader, weekend: Weekend): Promise<Mee
     [weekend.startDate, weekend.endDate, weekend.id, weekend.vehicleId],
   );
   return rows.filter((row) => deriveTrackKey(row.track) === deriveTrackKey(weekend.track));
+}
+
+export interface WeekendDetail {
+  timeline: SessionTimeline;
+  meetingEntries: MeetingEntry[];
+  draftKeys: string[];
+}
+
+export async function loadWeekendAtMeeting(reader: Reader, weekendId: string): Promise<WeekendDetail | null> {
+  const [timeline, draftKeys] = await Promise.all([loadSessionTimeline(reader, weekendId), listDraftKeys(reader)]);
+  return timeline && { timeline, draftKeys, meetingEntries: await listMeetingEntries(reader, timeline.weekend) };
 }
 
 export async function loadSessionAtMeeting(reader: Reader, sessionId: string) {

@@ -7,13 +7,14 @@ import type { RouteDefinitions } from '../routeDefinition';
 export type GarageParams = {
   Garage: undefined;
   VehicleDetail: { vehicleId: string };
-  VehicleForm: { vehicleId: string } | undefined;
+  /** By default, saving a new vehicle opens it. */
+  VehicleForm: { vehicleId?: string; afterSave?: 'back' } | undefined;
   StartRacing: { vehicleId: string };
 };
 
 export const garageRoutes: RouteDefinitions<GarageParams> = {
   Garage: { path: '', getComponent: () => GarageScreen },
   VehicleDetail: { path: 'vehicle/:vehicleId', getComponent: () => VehicleDetailScreen, showsTabBar: true },
-  VehicleForm: { path: 'vehicle-form', getComponent: () => VehicleFormScreen },
+  VehicleForm: { path: 'vehicle-form', getComponent: () => VehicleFormScreen, showsTabBar: true },
   StartRacing: { path: 'vehicle/:vehicleId/start-racing', getComponent: () => StartRacingScreen },
 };

@@ -1,3 +1,4 @@
+import type { SessionTab } from '../../db/sessions/unsavedDrafts';
 import { SessionReadingsScreen } from '../../screens/weekends/SessionReadingsScreen';
 import { SessionScreen } from '../../screens/weekends/SessionScreen';
 import { WeekendDetailScreen } from '../../screens/weekends/WeekendDetailScreen';
@@ -13,8 +14,6 @@ export interface WeekendPrefill {
   scheduleEventId?: string;
 }
 
-export type SessionTab = 'setup' | 'feedback' | 'timing';
-
 export type WeekendsParams = {
   Weekends: undefined;
   WeekendDetail: { weekendId: string };
@@ -26,7 +25,7 @@ export type WeekendsParams = {
 export const weekendsRoutes: RouteDefinitions<WeekendsParams> = {
   Weekends: { path: '', getComponent: () => WeekendsScreen },
   WeekendDetail: { path: 'weekend/:weekendId', getComponent: () => WeekendDetailScreen, showsTabBar: true },
-  WeekendForm: { path: 'weekend-form', getComponent: () => WeekendFormScreen },
+  WeekendForm: { path: 'weekend-form', getComponent: () => WeekendFormScreen, showsTabBar: true },
   Session: { path: 'session/:sessionId', getComponent: () => SessionScreen },
   SessionReadings: { path: 'session/:sessionId/readings', getComponent: () => SessionReadingsScreen },
 };

@@ -9,8 +9,7 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section, SectionLabel } from '../../components/common/Section';
 import { RacingNowCard } from '../../components/garage/RacingNowCard';
 import { VehicleCard } from '../../components/garage/VehicleCard';
-import { TIMELINE_TABLES } from '../../db/sessions/sessionTimeline';
-import { type Garage, loadGarage } from '../../db/vehicles/garage';
+import { type Garage, GARAGE_TABLES, loadGarage } from '../../db/vehicles/garage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime, useToday } from '../../hooks/useCurrentTime';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -22,7 +21,7 @@ export function GarageScreen({ navigation }: ScreenProps<'Garage'>) {
   const { refresh } = useSync();
   const today = useToday();
   const earliestRunningEndDate = useCurrentTime(getEarliestRunningEndDate);
-  const query = useLiveQuery(TIMELINE_TABLES, loadGarage, today, earliestRunningEndDate);
+  const query = useLiveQuery(GARAGE_TABLES, loadGarage, today, earliestRunningEndDate);
 
   return (
     <ScreenLayout
@@ -56,7 +55,7 @@ function GarageContent({ garage, today }: { garage: Garage; today: string }) {
   return (
     <>
       {runningTimelines.map((timeline) => (
-        <RacingNowCard key={timeline.weekend.id} timeline={timeline} />
+        <RacingNowCard key={timeline.weekend.id} timeline={timeline} draftKeys={garage.draftKeys} />
       ))}
       {vehicles.length > 0 && <SectionLabel title={t('vehicles')} />}
       {vehicles.map((vehicle) => (

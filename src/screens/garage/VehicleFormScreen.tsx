@@ -6,17 +6,27 @@ import { getVehicle } from '../../db/vehicles/vehicleQueries';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { ScreenProps } from '../../navigation/types';
 
-export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
+export function VehicleFormScreen({ route, navigation }: ScreenProps<'VehicleForm'>) {
   const { t } = useTranslation('garage');
-  const vehicleId = route.params?.vehicleId;
+  const { vehicleId, afterSave } = route.params ?? {};
+
+  function leaveForm(savedVehicleId: string) {
+    if (vehicleId || afterSave === 'back') navigation.goBack();
+    else navigation.replace('VehicleDetail', { vehicleId: savedVehicleId });
+  }
+
   return (
     <ScreenLayout title={t(vehicleId ? 'form.editTitle' : 'form.newTitle')}>
-      {vehicleId ? <StoredVehicleForm vehicleId={vehicleId} /> : <VehicleForm vehicle={null} />}
+      {vehicleId ? (
+        <StoredVehicleForm vehicleId={vehicleId} onSaved={leaveForm} />
+      ) : (
+        <VehicleForm vehicle={null} onSaved={leaveForm} />
+      )}
     </ScreenLayout>
   );
 }
 
-function StoredVehicleForm({ vehicleId }: { vehicleId: string }) {
+function StoredVehicleForm({ vehicleId, onSaved }: { vehicleId: string; onSaved: (vehicleId: string) => void }) {
   const query = useLiveQuery(['vehicles'], getVehicle, vehicleId);
-  return <QueryView query={query}>{(vehicle) => <VehicleForm vehicle={vehicle} />}</QueryView>;
+  return <QueryView query={query}>{(vehicle) => <VehicleForm vehicle={vehicle} onSaved={onSaved} />}</QueryView>;
 }

@@ -14,7 +14,6 @@ import { SnapshotRequestView } from '../../components/sharing/SnapshotRequestVie
 import type { SnapshotCopy } from '../../db/shares/copySnapshot';
 import { useSharedSnapshot } from '../../hooks/useSharedSnapshot';
 import { joinDetails } from '../../i18n/joinDetails';
-import { returnToVehicle } from '../../navigation/returnToTabs';
 import type { ScreenProps } from '../../navigation/types';
 import { showSnackbar } from '../../stores/snackbarStore';
 
@@ -28,7 +27,7 @@ export function SharedSetupScreen({ route, navigation }: ScreenProps<'SharedSetu
   function showCopy({ vehicleId, vehicleName }: SnapshotCopy) {
     setIsCopying(false);
     showSnackbar(t('copy.done', { vehicleName }));
-    returnToVehicle(navigation, vehicleId);
+    navigation.replace('VehicleDetail', { vehicleId });
   }
 
   return (

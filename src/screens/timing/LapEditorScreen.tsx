@@ -15,7 +15,13 @@ import { Column, Row } from '../../components/common/Stack';
 import { LapDraftList } from '../../components/timing/LapDraftList';
 import { SessionResultForm } from '../../components/timing/SessionResultForm';
 import { useReturnToTiming } from '../../components/timing/useReturnToTiming';
-import { getLapDraftKey, loadLapEditor, saveEditedLaps, type LapEditorData } from '../../db/timing/lapEditor';
+import {
+  getLapDraftKey,
+  getResultDraftKey,
+  loadLapEditor,
+  saveEditedLaps,
+  type LapEditorData,
+} from '../../db/timing/lapEditor';
 import { useDraftState } from '../../hooks/useDraftState';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useWrite } from '../../hooks/useWrite';
@@ -82,7 +88,7 @@ function LapEditor({ session, laps, draft: storedDraft }: LapEditorData) {
       )}
       {mode === 'bestLap' ? (
         <SessionResultForm
-          draftKey={`sessionResult:${session.id}`}
+          draftKey={getResultDraftKey(session.id)}
           result={session}
           hasLaps={hasLaps}
           onSave={(transaction, result) => transaction.patchRecord('session', session.id, result)}

@@ -1,29 +1,31 @@
+import type { Session } from '@crossweight/core/records/session';
 import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FixedContent } from '../../components/common/FixedContent';
 import { NotFoundView, QueryView } from '../../components/common/QueryView';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { SegmentedTabs } from '../../components/common/SegmentedTabs';
 import { AddSessionSheet } from '../../components/session/AddSessionSheet';
 import { EditSessionSheet } from '../../components/session/EditSessionSheet';
 import { MeetingSwitcher } from '../../components/session/MeetingSwitcher';
+import { OutdatedSessionNotice } from '../../components/session/OutdatedSessionNotice';
 import { SessionFeedback } from '../../components/session/SessionFeedback';
 import { SessionSetup } from '../../components/session/SessionSetup';
+import { SessionTabs } from '../../components/session/SessionTabs';
 import { type SessionSheetName, useSessionMenu } from '../../components/session/useSessionMenu';
 import { SessionTiming } from '../../components/timing/SessionTiming';
 import { type SessionDetail, TIMELINE_TABLES } from '../../db/sessions/sessionTimeline';
-import { loadSessionAtMeeting } from '../../db/weekends/meeting';
+import type { SessionTab } from '../../db/sessions/unsavedDrafts';
+import { findOrAddCounterpartSession, loadSessionAtMeeting } from '../../db/weekends/meeting';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useWrite } from '../../hooks/useWrite';
 import { joinDetails } from '../../i18n/joinDetails';
-import type { SessionTab } from '../../navigation/routes/weekends';
 import type { ScreenProps } from '../../navigation/types';
-
-const SESSION_TABS: SessionTab[] = ['setup', 'feedback', 'timing'];
 
 export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
   const { sessionId, tab = 'setup' } = route.params;
   const { t } = useTranslation(['session', 'common']);
+  const runWrite = useWrite();
   const [openSheetName, setOpenSheetName] = useState<SessionSheetName | null>(null);
   const showSessionMenu = useSessionMenu(setOpenSheetName);
   const query = useLiveQuery(TIMELINE_TABLES, loadSessionAtMeeting, sessionId);
@@ -31,6 +33,10 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
 
   const openSession = (nextSessionId: string) => navigation.setParams({ sessionId: nextSessionId });
   const closeSheet = () => setOpenSheetName(null);
+
+  function switchVehicle(weekendId: string, session: Session) {
+    return runWrite((transaction) => findOrAddCounterpartSession(transaction, weekendId, session), openSession);
+  }
 
   return (
     <ScreenLayout
@@ -51,13 +57,17 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
         {({ detail, meetingEntries }) => (
           <>
             <FixedContent>
-              <MeetingSwitcher detail={detail} meetingEntries={meetingEntries} onSwitch={openSession} />
-              <SegmentedTabs
-                label={t('tabs.label')}
-                options={SESSION_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-                value={tab}
-                onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+              <MeetingSwitcher
+                meetingEntries={meetingEntries}
+                weekendId={detail.weekend.id}
+                onSwitch={(weekendId) => switchVehicle(weekendId, detail.entry.session)}
               />
+              <SessionTabs
+                session={detail.entry.session}
+                selectedTab={tab}
+                onSelect={(nextTab) => navigation.setParams({ tab: nextTab })}
+              />
+              <OutdatedSessionNotice detail={detail} />
             </FixedContent>
             <TabContent
               key={`${sessionId}:${detail.vehicle.templateId}`}

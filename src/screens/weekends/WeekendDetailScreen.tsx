@@ -13,10 +13,12 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Column, Row } from '../../components/common/Stack';
 import { PartWarningList } from '../../components/parts/PartWarningList';
 import { AddSessionSheet } from '../../components/session/AddSessionSheet';
+import { MeetingSwitcher } from '../../components/session/MeetingSwitcher';
 import { RaceDayNotes } from '../../components/weekends/RaceDayNotes';
 import { SessionList } from '../../components/weekends/SessionList';
 import { WeekendStatusTag } from '../../components/weekends/WeekendStatusTag';
-import { loadSessionTimeline, type SessionTimeline, TIMELINE_TABLES } from '../../db/sessions/sessionTimeline';
+import { type SessionTimeline, TIMELINE_TABLES } from '../../db/sessions/sessionTimeline';
+import { loadWeekendAtMeeting, type WeekendDetail } from '../../db/weekends/meeting';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -31,8 +33,8 @@ export function WeekendDetailScreen({ route, navigation }: ScreenProps<'WeekendD
   const { t } = useTranslation(['weekends', 'common']);
   const today = useToday();
   const runWrite = useWrite();
-  const query = useLiveQuery(TIMELINE_TABLES, loadSessionTimeline, weekendId);
-  const { data } = query;
+  const query = useLiveQuery([...TIMELINE_TABLES, 'drafts'], loadWeekendAtMeeting, weekendId);
+  const data = query.data?.timeline;
 
   function saveStatus(status: WeekendStatus) {
     return runWrite((transaction) => transaction.patchRecord('weekend', weekendId, { status }));
@@ -91,12 +93,12 @@ export function WeekendDetailScreen({ route, navigation }: ScreenProps<'WeekendD
           : []
       }
     >
-      <QueryView query={query}>{(timeline) => <WeekendContent timeline={timeline} today={today} />}</QueryView>
+      <QueryView query={query}>{(detail) => <WeekendContent key={weekendId} {...detail} today={today} />}</QueryView>
     </ScreenLayout>
   );
 }
 
-function WeekendContent({ timeline, today }: { timeline: SessionTimeline; today: string }) {
+function WeekendContent({ timeline, meetingEntries, draftKeys, today }: WeekendDetail & { today: string }) {
   const { t } = useTranslation('weekends');
   const navigation = useAppNavigation();
   const { refresh } = useSync();
@@ -108,6 +110,11 @@ function WeekendContent({ timeline, today }: { timeline: SessionTimeline; today:
   return (
     <>
       <ScrollContent onRefresh={refresh}>
+        <MeetingSwitcher
+          meetingEntries={meetingEntries}
+          weekendId={weekend.id}
+          onSwitch={(weekendId) => navigation.setParams({ weekendId })}
+        />
         <Row>
           <WeekendStatusTag status={status} />
           <Column fills>
@@ -121,7 +128,7 @@ function WeekendContent({ timeline, today }: { timeline: SessionTimeline; today:
         </Row>
         <PartWarningList vehicleId={weekend.vehicleId} />
         {hasSessions ? (
-          <SessionList timeline={timeline} today={today} />
+          <SessionList timeline={timeline} draftKeys={draftKeys} today={today} />
         ) : (
           <MessageView
             icon="stopwatch-outline"

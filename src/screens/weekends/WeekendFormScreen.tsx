@@ -24,7 +24,10 @@ export function WeekendFormScreen({ route, navigation }: ScreenProps<'WeekendFor
               title={t('form.noVehicles.title')}
               message={t('form.noVehicles.message')}
             >
-              <PillButton label={t('garage:addVehicle')} onPress={() => navigation.navigate('VehicleForm')} />
+              <PillButton
+                label={t('garage:addVehicle')}
+                onPress={() => navigation.navigate('VehicleForm', { afterSave: 'back' })}
+              />
             </MessageView>
           )
         }

@@ -54,19 +54,20 @@ export function WeekendsScreen({ navigation }: ScreenProps<'Weekends'>) {
                 </ChipGroup>
               </FixedContent>
             )}
-            <ListContent
-              key={`${vehicleId}:${season}`}
-              data={weekends}
-              keyExtractor={(weekend) => weekend.id}
-              renderItem={({ item }) => <WeekendCard weekend={item} today={today} />}
-              ListEmptyComponent={
-                <MessageView icon="flag-outline" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
-              }
-              onEndReached={() => weekends.length === rowLimit && setRowLimit(2 * rowLimit)}
-              onEndReachedThreshold={1}
-              onRefresh={refresh}
-              hasFloatingButton
-            />
+            {weekends.length === 0 ? (
+              <MessageView icon="flag-outline" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
+            ) : (
+              <ListContent
+                key={`${vehicleId}:${season}`}
+                data={weekends}
+                keyExtractor={(weekend) => weekend.id}
+                renderItem={({ item }) => <WeekendCard weekend={item} today={today} />}
+                onEndReached={() => weekends.length === rowLimit && setRowLimit(2 * rowLimit)}
+                onEndReachedThreshold={1}
+                onRefresh={refresh}
+                hasFloatingButton
+              />
+            )}
           </>
         )}
       </QueryView>
