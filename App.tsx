@@ -10,6 +10,7 @@ import { DialogHost } from './src/components/app/DialogHost';
 import { SnackbarHost } from './src/components/app/SnackbarHost';
 import { KeyboardProvider } from './src/components/common/keyboard';
 import type { DatabaseOpener } from './src/device/deviceDatabase';
+import { useDatabaseState } from './src/hooks/useDatabaseState';
 import { ServicesContext } from './src/hooks/useServices';
 import { i18n } from './src/i18n/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
@@ -25,6 +26,7 @@ interface AppProps {
 }
 
 export function App({ services, openDatabase }: AppProps) {
+  const databaseState = useDatabaseState(openDatabase);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   return (
     <I18nextProvider i18n={i18n}>
@@ -32,7 +34,7 @@ export function App({ services, openDatabase }: AppProps) {
         <KeyboardProvider>
           <AppearanceProvider>
             <ServicesContext value={services}>
-              <DatabaseGate openDatabase={openDatabase}>
+              <DatabaseGate state={databaseState}>
                 <CrashBoundary>{(areFontsLoaded || fontError) && <AccountGate />}</CrashBoundary>
               </DatabaseGate>
               <DialogHost />

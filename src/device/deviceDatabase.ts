@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { type Database, openDatabase } from '../db/database';
 import { acquireDatabaseLock } from './databaseLock';
+import { createCachingConnection } from './statementCache';
 
 /** `onBlocked` is called while another browser tab holds the database. */
 export type DatabaseOpener = (onBlocked: () => void) => Promise<Database>;
@@ -10,7 +11,7 @@ let databasePromise: Promise<Database> | undefined;
 
 async function connectToDatabase(onBlocked: () => void): Promise<Database> {
   await acquireDatabaseLock(onBlocked);
-  const connection = await openDatabaseAsync('crossweight.db');
+  const connection = createCachingConnection(await openDatabaseAsync('crossweight.db'));
   return openDatabase(connection, { generateId: randomUUID, getCurrentTime: Date.now });
 }
 

@@ -7,6 +7,9 @@ import { runSync } from '../sync/engine';
 import { createSyncScheduler } from '../sync/scheduler';
 import { SyncAbortedError, type SyncProgress } from '../sync/syncRun';
 
+/** Lets the screen show a save before the sync competes for the database. */
+const SYNC_AFTER_SAVE_MS = 300;
+
 export interface SyncControls {
   /** Resolves once everything saved so far is pushed and the server's changes are pulled. Rejects when offline. */
   syncNow(): Promise<void>;
@@ -57,15 +60,23 @@ async function runTrackedSync(database: Database, sharedDatabase: SharedDatabase
 /** Syncs at once, after each save and periodically. Returns the function that stops it. */
 export function startSync(database: Database, sharedDatabase: SharedDatabase): () => void {
   const scheduler = createSyncScheduler((signal) => runTrackedSync(database, sharedDatabase, signal));
-  const unsubscribe = database.subscribe(['sync_queue'], async () => {
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function syncPendingChanges(): Promise<void> {
     // A push changes the queue too.
     if (await hasPendingChanges(database)) await scheduler.requestSync();
+  }
+
+  const unsubscribe = database.subscribe(['sync_queue'], () => {
+    clearTimeout(saveTimer);
+    saveTimer = setTimeout(syncPendingChanges, SYNC_AFTER_SAVE_MS);
   });
   useSyncStore.setState({ controls: { syncNow: scheduler.syncNow, refresh: scheduler.requestSync } });
   void scheduler.requestSync();
 
   return () => {
     unsubscribe();
+    clearTimeout(saveTimer);
     scheduler.stop();
     useSyncStore.setState(STOPPED);
   };

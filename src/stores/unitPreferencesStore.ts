@@ -6,7 +6,7 @@ import type { Database } from '../db/database';
 import { getLocaleUnitPreferences } from '../device/localeUnits';
 
 /** Held in memory so that a screen's first render already has the right units. */
-export const useUnitPreferencesStore = create<UnitPreferences>(getLocaleUnitPreferences);
+export const useUnitPreferencesStore = create<UnitPreferences>(() => ({ units: 'metric', pressureUnit: null }));
 
 /** Keeps the store equal to the `user` record. Resolves after the first read. */
 export function trackUnitPreferences(database: Database): Promise<void> {

@@ -70,6 +70,7 @@ test('a session can be logged with the keyboard alone', async ({ account, openDe
   await focusWithTabKey(getField(app, 'RR cold pressure'));
   await app.keyboard.type('9.5');
   await activateWithKeyboard(getButton('Save 1 change'));
+  await activateWithKeyboard(app.getByRole('tab', { name: /^Changed/ }));
   await expect(app.getByRole('list', { name: 'First recorded' })).toContainText('9.5 psi');
 
   const looseChip = app.getByRole('checkbox', { name: 'Loose' }).first();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import ICAL from 'ical.js';
 import { readFile } from 'node:fs/promises';
+import { getChromiumLaunchOptions } from '../support/chromium';
 import { buildRecord, buildVehicle, buildWeekend } from '../support/recordBuilders';
 import { expect, getScreen, pressButton, pressDialogButton, seedAccount, selectTab, test } from './support/fixtures';
 import { expectHeading, selectRadio } from './support/raceFlows';
@@ -10,6 +11,8 @@ declare global {
     shownNotifications: Notification[];
   }
 }
+
+test.use({ launchOptions: getChromiumLaunchOptions({ needsFullBrowser: true }) });
 
 const CHICAGO = { timezoneId: 'America/Chicago' };
 /** Daylight saving starts on March 8. */

@@ -105,8 +105,9 @@ test('a new account saves its first session value within 14 taps', async ({ page
   await getField(page, 'RR cold pressure').click();
   await page.keyboard.type('9.5');
   await pressButton(page, 'Save 1 change');
-  await expect(page.getByRole('list', { name: 'First recorded' })).toContainText('RR cold pressure9.5 psi');
   expect((await readTapCount()) + uncountedTapCount).toBeLessThanOrEqual(14);
+  await selectTab(page, /^Changed/);
+  await expect(page.getByRole('list', { name: 'First recorded' })).toContainText('RR cold pressure9.5 psi');
 });
 
 test('"Save for next session" adds a session with the change', async ({ app }) => {
@@ -141,7 +142,7 @@ test('unsaved feedback survives leaving the session and a reload', async ({ app 
   await getField(app, 'Driver notes').fill('Had to wait on it');
   await selectTab(app, 'Timing');
   await expect(app.getByRole('button', { name: 'Upload timing' })).toBeVisible();
-  await selectTab(app, 'Feedback');
+  await selectTab(app, 'Feedback Not saved');
   await expect(getField(app, 'Driver notes')).toHaveValue('Had to wait on it');
   await app.reload();
   await expect(getField(app, 'Driver notes')).toHaveValue('Had to wait on it');

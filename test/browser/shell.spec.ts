@@ -1,4 +1,5 @@
 import { chromium } from '@playwright/test';
+import { getChromiumLaunchOptions } from '../support/chromium';
 import { getField } from './support/accountFlows';
 import { expect, pressButton, selectTab, test } from './support/fixtures';
 import { addVehicle } from './support/raceFlows';
@@ -26,10 +27,10 @@ test('a second tab explains itself and takes over when the first closes', async 
   await expect(secondTab.getByRole('heading', { name: 'Garage' })).toBeVisible();
 });
 
-test('Chromium finds nothing that prevents installing the app', async ({ baseURL, launchOptions }, testInfo) => {
+test('Chromium finds nothing that prevents installing the app', async ({ baseURL }, testInfo) => {
   // An incognito context is never installable.
   const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
-    ...launchOptions,
+    ...getChromiumLaunchOptions({ needsFullBrowser: true }),
     serviceWorkers: 'allow',
   });
   const page = await context.newPage();

@@ -1,3 +1,4 @@
+import { addDays } from '@crossweight/core/dates/calendarDates';
 import type { Page } from '@playwright/test';
 import { buildLapSet, buildSession, buildSessionSetup, buildVehicle, buildWeekend } from '../support/recordBuilders';
 import { getField } from './support/accountFlows';
@@ -163,4 +164,19 @@ test('weekends filter by vehicle and season', async ({ account, openDevice }) =>
   await pressButton(app, 'All seasons');
   await pressDialogButton(app, '2024');
   await expect(cards).toHaveText([/Pine/]);
+});
+
+test('scrolling the list reaches the oldest of 70 weekends', async ({ account, openDevice }) => {
+  const vehicle = buildVehicle();
+  const weekends = Array.from({ length: 70 }, (_, index) =>
+    buildWeekend(vehicle, { track: `Round ${index + 1}`, startDate: addDays('2024-01-06', 7 * index) }),
+  );
+  await seedAccount(account, [vehicle, ...weekends]);
+  const app = await openDevice(account);
+  await selectTab(app, 'Weekends');
+  await app.getByText('Round 70').hover();
+  await expect(async () => {
+    await app.mouse.wheel(0, 2_000);
+    await expect(app.getByText('Round 1', { exact: true })).toBeInViewport({ timeout: 50 });
+  }).toPass({ intervals: [50] });
 });

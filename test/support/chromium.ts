@@ -1,13 +1,15 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const FULL_BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-export function getChromiumLaunchOptions(): LaunchOptions {
+/** Prefers the headless shell, which is faster but has no notifications and cannot install an app. */
+export function getChromiumLaunchOptions({ needsFullBrowser = false } = {}): LaunchOptions {
+  const names = needsFullBrowser ? FULL_BROWSER_NAMES : ['chromium-headless-shell', ...FULL_BROWSER_NAMES];
   const executablePath =
-    process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    process.env.CHROMIUM_PATH ?? names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return { executablePath, args: ['--disable-quic', '--disable-gpu'] };
 }

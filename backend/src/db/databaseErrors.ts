@@ -12,7 +12,3 @@ export function isDataException(error: unknown): boolean {
 export function isUniqueViolation(error: unknown): boolean {
   return hasSqlState(error, '23505');
 }
-
-export function isForeignKeyViolation(error: unknown): boolean {
-  return hasSqlState(error, '23503');
-}

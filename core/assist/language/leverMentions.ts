@@ -46,12 +46,12 @@ function getLeverLexicon(lever: Lever): Lexicon<Lever> {
 function findDirection(sentence: string[], { value: lever, start, end }: Match<Lever>): MoveDirection | undefined {
   const nearbyTokens = sentence.slice(Math.max(0, start - 3), end + 2);
   const [genericDirection] = findMatches(nearbyTokens, DIRECTION_LEXICON);
-  const namesMove = (direction: MoveDirection) =>
+  const hasDirectionTerm = (direction: MoveDirection) =>
     tokenizeText(lever[direction].change).some(
       (token) => LEVER_SPECIFIC_WORDS.has(token) && nearbyTokens.includes(token),
     );
-  if (namesMove('more') === namesMove('less')) return genericDirection?.value;
-  return namesMove('more') ? 'more' : 'less';
+  if (hasDirectionTerm('more') === hasDirectionTerm('less')) return genericDirection?.value;
+  return hasDirectionTerm('more') ? 'more' : 'less';
 }
 
 function classifyIntent(sentence: string[]): LeverMention['intent'] {

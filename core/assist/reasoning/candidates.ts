@@ -26,7 +26,7 @@ function getFieldPosition(fieldKey: string): Position | undefined {
   return position ?? (fieldKey.startsWith('shock_') ? 'rear' : undefined);
 }
 
-export function concernsField({ symptom, position }: Complaint, { field }: FieldMove): boolean {
+export function isComplaintAboutField({ symptom, position }: Complaint, { field }: FieldMove): boolean {
   const fieldPosition = getFieldPosition(field.key);
   if (!SYMPTOMS[symptom].isLocal || !position || !fieldPosition) return true;
   return [position, getAxle(position)].includes(fieldPosition) || getAxle(fieldPosition) === position;
@@ -51,9 +51,10 @@ function buildCandidate(sheet: Sheet, lever: Lever, direction: MoveDirection, co
   if (curable.length === 0) return [];
 
   const fieldMoves = selectFieldMoves(sheet, lever, direction).filter((fieldMove) =>
-    curable.some((complaint) => concernsField(complaint, fieldMove)),
+    curable.some((complaint) => isComplaintAboutField(complaint, fieldMove)),
   );
-  const isAffected = (complaint: Complaint) => fieldMoves.some((fieldMove) => concernsField(complaint, fieldMove));
+  const isAffected = (complaint: Complaint) =>
+    fieldMoves.some((fieldMove) => isComplaintAboutField(complaint, fieldMove));
   const helped = curable.filter(isAffected);
   const plannedEdits = planEdits(
     sheet,

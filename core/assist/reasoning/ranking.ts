@@ -48,7 +48,7 @@ export function listAdvisableCandidates(sheet: Sheet, { complaints, conditions }
   );
 }
 
-export function sharesField(first: Candidate, second: Candidate): boolean {
+export function hasCommonField(first: Candidate, second: Candidate): boolean {
   return first.plannedEdits.some(({ field }) => second.plannedEdits.some((other) => other.field === field));
 }
 
@@ -87,7 +87,7 @@ export function rankCandidates(candidates: Candidate[], input: RankingInput = {}
     for (const complaint of new Set([...best.strengths.keys(), ...conditions])) {
       coverCounts.set(complaint, (coverCounts.get(complaint) ?? 0) + 1);
     }
-    remaining = remaining.filter((candidate) => !sharesField(candidate, best));
+    remaining = remaining.filter((candidate) => !hasCommonField(candidate, best));
   }
   return ranked;
 }

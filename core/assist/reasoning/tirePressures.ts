@@ -17,11 +17,11 @@ const MAX_GAIN_PSI: Partial<Record<Discipline, number>> = {
   pavement_oval: 14,
 };
 
-function judgePressure(sheet: Sheet, readings: SetupValues, position: Position): Complaint[] {
+function diagnosePressure(sheet: Sheet, readings: SetupValues, position: Position): Complaint[] {
   const field = findField(sheet.template, `cold_pressure_${position}`);
   const hot = readings[`hot_pressure_${position}`];
   if (field?.type !== 'number' || typeof hot !== 'number') return [];
-  const format = (kilopascals: number) => formatValue(field, kilopascals, sheet.preferences);
+  const formatPressure = (kilopascals: number) => formatValue(field, kilopascals, sheet.preferences);
 
   const target = sheet.values[`hot_pressure_target_${getAxle(position)}`];
   if (typeof target === 'number') {
@@ -32,7 +32,7 @@ function judgePressure(sheet: Sheet, readings: SetupValues, position: Position):
       {
         symptom: hot > target ? 'pressureHigh' : 'pressureLow',
         position,
-        observation: `The ${describeTire(position)} came in at ${format(hot)} against a target of ${format(target)}.`,
+        observation: `The ${describeTire(position)} came in at ${formatPressure(hot)} against a target of ${formatPressure(target)}.`,
         corrections: { [field.key]: Math.round(convertFromStored(error, unit) / step) },
       },
     ];
@@ -45,12 +45,12 @@ function judgePressure(sheet: Sheet, readings: SetupValues, position: Position):
     {
       symptom: 'tireHot',
       position,
-      observation: `The ${describeTire(position)} grew from ${format(cold)} to ${format(hot)}.`,
+      observation: `The ${describeTire(position)} grew from ${formatPressure(cold)} to ${formatPressure(hot)}.`,
     },
   ];
 }
 
-function judgeTypedPressure(sheet: Sheet, tokens: string[]): Complaint[] {
+function diagnoseTypedPressure(sheet: Sheet, tokens: string[]): Complaint[] {
   const typed = findHotPressure(tokens);
   if (typed && typed.hot !== typed.target) {
     const observation = `The hot pressure is ${typed.hot} against a target of ${typed.target}.`;
@@ -70,6 +70,6 @@ function judgeTypedPressure(sheet: Sheet, tokens: string[]): Complaint[] {
 }
 
 export function listPressureFindings(sheet: Sheet, readings: SetupValues, tokens: string[]): Complaint[] {
-  const measured = [...WHEELS, ...AXLES].flatMap((position) => judgePressure(sheet, readings, position));
-  return [...measured, ...judgeTypedPressure(sheet, tokens)];
+  const measured = [...WHEELS, ...AXLES].flatMap((position) => diagnosePressure(sheet, readings, position));
+  return [...measured, ...diagnoseTypedPressure(sheet, tokens)];
 }

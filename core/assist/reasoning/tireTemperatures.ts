@@ -27,7 +27,7 @@ function isOval({ template }: Sheet): boolean {
   return findField(template, 'stagger_rear') !== null;
 }
 
-function judgeTread(sheet: Sheet, { inner, middle, outer }: TreadTemperatures, position?: Position): Complaint[] {
+function diagnoseTread(sheet: Sheet, { inner, middle, outer }: TreadTemperatures, position?: Position): Complaint[] {
   const findings: Complaint[] = [];
   const tire = describeTire(position);
   // On an oval the left tires lean outward, so their outer edge is the loaded one.
@@ -59,13 +59,17 @@ export function listBalanceFindings(sheet: Sheet, readings: SetupValues): Compla
   return [{ symptom: balance > 0 ? 'tight' : 'loose', phase: 'middle', observation }];
 }
 
-function judgeTypedTread(sheet: Sheet, tokens: string[]): Complaint[] {
+function diagnoseTypedTread(sheet: Sheet, tokens: string[]): Complaint[] {
   const typed = findTreadTemperatures(tokens);
   if (!typed) return [];
-  const convert = (degrees: number) =>
+  const convertToCelsius = (degrees: number) =>
     convertTypedTemperature(sheet, tokens, degrees, Math.max(typed.inner, typed.outer));
-  const middle = typed.middle === undefined ? undefined : convert(typed.middle);
-  return judgeTread(sheet, { inner: convert(typed.inner), middle, outer: convert(typed.outer) }, typed.position);
+  const middle = typed.middle === undefined ? undefined : convertToCelsius(typed.middle);
+  return diagnoseTread(
+    sheet,
+    { inner: convertToCelsius(typed.inner), middle, outer: convertToCelsius(typed.outer) },
+    typed.position,
+  );
 }
 
 export function listTemperatureFindings(sheet: Sheet, readings: SetupValues, tokens: string[]): Complaint[] {
@@ -74,7 +78,7 @@ export function listTemperatureFindings(sheet: Sheet, readings: SetupValues, tok
       (zone) => readings[`tire_temperature_${zone}_${wheel}`],
     );
     if (typeof inner !== 'number' || typeof outer !== 'number') return [];
-    return judgeTread(sheet, { inner, middle: typeof middle === 'number' ? middle : undefined, outer }, wheel);
+    return diagnoseTread(sheet, { inner, middle: typeof middle === 'number' ? middle : undefined, outer }, wheel);
   });
   const worn = AXLES.flatMap((position): Complaint[] => {
     const wear = readings[`tire_wear_${position}`];
@@ -83,5 +87,5 @@ export function listTemperatureFindings(sheet: Sheet, readings: SetupValues, tok
       ? [{ symptom, position, observation: `The ${position} tire shows ${String(wear).toLowerCase()}.` }]
       : [];
   });
-  return [...measured, ...worn, ...judgeTypedTread(sheet, tokens)];
+  return [...measured, ...worn, ...diagnoseTypedTread(sheet, tokens)];
 }

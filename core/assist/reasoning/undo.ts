@@ -3,9 +3,9 @@ import { deserializeValue } from '../../setups/serialize';
 import { isInRange } from '../../units/range';
 import { RECENT_ADJUSTMENT_COUNT, type AssistContext } from '../context';
 import { isCondition } from '../symptoms';
-import { concernsField, type Candidate } from './candidates';
+import { isComplaintAboutField, type Candidate } from './candidates';
 import { compareValues, createEdit, listAlternatives, type FieldMove, type PlannedEdit } from './edits';
-import { sharesField } from './ranking';
+import { hasCommonField } from './ranking';
 import type { Sheet } from './sheet';
 
 type Adjustments = AssistContext['adjustments'];
@@ -26,7 +26,8 @@ function planReversal(sheet: Sheet, fieldMove: FieldMove, adjustments: Adjustmen
 
 function convertToUndo(sheet: Sheet, candidate: Candidate, adjustments: Adjustments): Candidate | null {
   const complaints = [...candidate.strengths.keys()].filter((complaint) => !isCondition(complaint));
-  const isSuspect = (fieldMove: FieldMove) => complaints.some((complaint) => concernsField(complaint, fieldMove));
+  const isSuspect = (fieldMove: FieldMove) =>
+    complaints.some((complaint) => isComplaintAboutField(complaint, fieldMove));
   const plannedEdits = listAlternatives(sheet, candidate.lever, candidate.direction)
     .map((fieldMoves) =>
       fieldMoves.filter(isSuspect).flatMap((fieldMove) => planReversal(sheet, fieldMove, adjustments)),
@@ -45,9 +46,9 @@ export function promoteUndos(sheet: Sheet, ranked: Candidate[], adjustments: Adj
   const undos: Candidate[] = [];
   for (const candidate of ranked) {
     const undo = convertToUndo(sheet, candidate, recentAdjustments);
-    if (undo && !undos.some((other) => sharesField(other, undo))) undos.push(undo);
+    if (undo && !undos.some((other) => hasCommonField(other, undo))) undos.push(undo);
   }
   const isReplaced = (candidate: Candidate) =>
-    undos.some((undo) => undo.lever === candidate.lever || sharesField(undo, candidate));
+    undos.some((undo) => undo.lever === candidate.lever || hasCommonField(undo, candidate));
   return [...undos, ...ranked.filter((candidate) => !isReplaced(candidate))];
 }

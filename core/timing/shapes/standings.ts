@@ -40,7 +40,7 @@ function listColumnSteps(rows: Grid, columnIndex: number): number[] {
 }
 
 /** A practice board is sorted by best lap. A race is sorted by laps run, and its bare "Time" is the total. */
-function guessBestColumn(table: Table, rows: Grid, lapCountColumn: number): number {
+function inferBestLapColumn(table: Table, rows: Grid, lapCountColumn: number): number {
   if (lapCountColumn >= 0 && listColumnSteps(rows, lapCountColumn).every((step) => step <= 0)) return -1;
   const column = findRoleColumns(table.roles, 'lapTime', 'time').find((index) => {
     const medianMs = calculateMedian(parseTimeValues(listColumnTexts(rows, index)).filter(isPresent));
@@ -79,7 +79,7 @@ export function readStandings(table: Table): Standing[] | null {
 
   const [positionColumn = -1] = findRoleColumns(table.roles, 'position');
   const [lapCountColumn = -1] = findRoleColumns(table.roles, 'lapCount');
-  const bestColumn = headedBestColumn ?? guessBestColumn(table, rows, lapCountColumn);
+  const bestColumn = headedBestColumn ?? inferBestLapColumn(table, rows, lapCountColumn);
   const bestTimes = parseTimeValues(rows.map((row) => getText(row, bestColumn)));
   return rows
     .map((row, index): Standing => {

@@ -1,35 +1,14 @@
 import { reloadAppAsync } from 'expo';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Database } from '../../db/database';
-import type { DatabaseOpener } from '../../device/deviceDatabase';
 import { DatabaseContext } from '../../hooks/useDatabase';
-import { restoreAccount } from '../../stores/accountStore';
+import type { DatabaseState } from '../../hooks/useDatabaseState';
 import { MessageView } from '../common/MessageView';
 import { PillButton } from '../common/PillButton';
 import { ScreenLayout } from '../common/ScreenLayout';
 
-type DatabaseState = { status: 'opening' | 'blocked' | 'failed' } | { status: 'open'; database: Database };
-
-export function DatabaseGate({ openDatabase, children }: { openDatabase: DatabaseOpener; children: ReactNode }) {
+export function DatabaseGate({ state, children }: { state: DatabaseState; children: ReactNode }) {
   const { t } = useTranslation();
-  const [state, setState] = useState<DatabaseState>({ status: 'opening' });
-
-  useEffect(() => {
-    async function loadNotebook() {
-      const database = await openDatabase(() => setState({ status: 'blocked' }));
-      await restoreAccount(database);
-      setState({ status: 'open', database });
-    }
-
-    loadNotebook().catch((error: unknown) => {
-      console.error(error);
-      hideSplashScreen();
-      setState({ status: 'failed' });
-    });
-  }, [openDatabase]);
-
   switch (state.status) {
     case 'open':
       return <DatabaseContext value={state.database}>{children}</DatabaseContext>;

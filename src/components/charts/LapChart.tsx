@@ -1,10 +1,11 @@
 import { formatLapTime } from '@crossweight/core/laps/formatLapTime';
 import { calculateLapStatistics } from '@crossweight/core/laps/statistics';
 import type { LapTime } from '@crossweight/core/records/lapSet';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { joinDetails } from '../../i18n/joinDetails';
 import { usePalette } from '../../theme/themedStyles';
 import { fontFamily, textSize } from '../../theme/tokens';
@@ -25,7 +26,7 @@ interface LapChartProps {
 export function LapChart({ laps, label = '', comparison }: LapChartProps) {
   const { t } = useTranslation('timing');
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
+  const { width, measuredViewProps } = useMeasuredWidth();
   const layout = width > 0 ? layOutLapChart([laps, comparison?.laps ?? []], width) : null;
   const [series, comparisonSeries] = layout?.series ?? [];
   const labelProps = { fill: palette.muted, fontFamily: fontFamily.medium, fontSize: textSize.label };
@@ -46,7 +47,7 @@ export function LapChart({ laps, label = '', comparison }: LapChartProps) {
         accessible
         role="img"
         aria-label={joinDetails(t('chart.label'), describeRun({ label, laps }), describeRun(comparison))}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        {...measuredViewProps}
         style={styles.chart}
       >
         {layout && (

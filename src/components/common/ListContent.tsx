@@ -1,36 +1,45 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
-import { type ScrollOptions, useScrollProps } from './useScrollProps';
+import type { ListContentProps } from './listContentProps';
+import { KeyboardScrollView } from './ScrollContent';
+import { useScrollProps } from './useScrollProps';
 
 // A row inserted at the top must appear, instead of being anchored out of view.
 const UNANCHORED = { disabled: true };
 
-type ListContentProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> &
-  ScrollOptions & { ref?: Ref<FlashListRef<Item>> };
-
-/** A screen's virtualized body. A list of inputs also needs `renderScrollComponent={KeyboardScrollView}`. */
-export function ListContent<Item>({ onRefresh, hasFloatingButton, ...listProps }: ListContentProps<Item>) {
+/** A screen's body for a long list. */
+export function ListContent<Item>({
+  ref,
+  header,
+  footer,
+  emptyView,
+  isGapless,
+  hasInputs,
+  onRefresh,
+  hasFloatingButton,
+  ...listProps
+}: ListContentProps<Item>) {
   const scrollProps = useScrollProps({ onRefresh, hasFloatingButton });
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToIndex: (index) => void listRef.current?.scrollToIndex({ index, viewPosition: 0.3 }),
+  }));
   return (
     <FlashList
-      {...scrollProps}
+      ref={listRef}
       maintainVisibleContentPosition={UNANCHORED}
-      ItemSeparatorComponent={ItemGap}
-      CellRendererComponent={ListCell}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyView}
+      ItemSeparatorComponent={isGapless ? null : ItemGap}
+      renderScrollComponent={hasInputs ? KeyboardScrollView : undefined}
+      {...scrollProps}
       {...listProps}
     />
   );
-}
-
-/** A layout event can arrive after the cell was recycled. The old handler would throw for an index that is gone. */
-function ListCell({ onLayout, ...viewProps }: ViewProps) {
-  const latestOnLayoutRef = useRef(onLayout);
-  useLayoutEffect(() => {
-    latestOnLayoutRef.current = onLayout;
-  }, [onLayout]);
-  return <View {...viewProps} onLayout={(event) => latestOnLayoutRef.current?.(event)} />;
 }
 
 function ItemGap() {

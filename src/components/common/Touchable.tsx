@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { triggerPressHaptic } from '../../device/haptics';
-import { getSpaceKeyProps } from '../../device/spaceKey';
+import { useSpaceKey } from '../../hooks/useSpaceKey';
 import { i18n } from '../../i18n/i18n';
 import { showSnackbar } from '../../stores/snackbarStore';
 
@@ -28,13 +28,15 @@ export function Touchable({ style, onPress, role = 'button', ...pressableProps }
     }
   }
 
+  const spaceKeyProps = useSpaceKey(handlePress);
+
   return (
     <Pressable
       // VoiceOver has no trait for a tab.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
-      {...(role !== 'button' && getSpaceKeyProps(handlePress))}
+      {...(role !== 'button' && spaceKeyProps)}
       {...pressableProps}
     />
   );

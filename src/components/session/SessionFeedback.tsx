@@ -12,6 +12,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useUnitPreferences } from '../../hooks/useUnitPreferences';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { ActionBar } from '../common/ActionBar';
+import { BelowFold } from '../common/BelowFold';
 import { DraftNotice } from '../common/DraftNotice';
 import { FormTextField } from '../common/FormFields';
 import { ListRow, RowGroup } from '../common/ListRow';
@@ -54,43 +55,45 @@ export function SessionFeedback({ detail: { entry, vehicle } }: { detail: Sessio
         {CORNER_PHASES.map((phase) => (
           <PhaseFeedback key={phase} control={control} phase={phase} chips={template.handlingChips[phase]} />
         ))}
-        <ConditionFields control={control} trackStates={template.trackStates} />
-        <Section title={t('feedback.afterRun')}>
-          <FormTextField
-            control={control}
-            name="text"
-            label={t('feedback.text')}
-            placeholder={t('feedback.textHint')}
-            multiline
-          />
-          <Row>
-            {RESULT_FIELD_NAMES.map((name) => (
-              <FormTextField
-                key={name}
-                control={control}
-                name={name}
-                label={t(`feedback.${name}`)}
-                inputMode="numeric"
-                fillsRow
-              />
-            ))}
-          </Row>
-          <RowGroup>
-            <ListRow
-              icon="thermometer-outline"
-              title={t('readings.title')}
-              subtitle={readingCount > 0 ? t('readings.count', { count: readingCount }) : t('readings.hint')}
-              onPress={() => navigation.navigate('SessionReadings', { sessionId })}
+        <BelowFold>
+          <ConditionFields control={control} trackStates={template.trackStates} />
+          <Section title={t('feedback.afterRun')}>
+            <FormTextField
+              control={control}
+              name="text"
+              label={t('feedback.text')}
+              placeholder={t('feedback.textHint')}
+              multiline
             />
-          </RowGroup>
-        </Section>
-        <Controller
-          control={control}
-          name="tireSetId"
-          render={({ field }) => (
-            <TireSetPicker vehicleId={vehicle.id} value={field.value ?? null} onChange={field.onChange} />
-          )}
-        />
+            <Row>
+              {RESULT_FIELD_NAMES.map((name) => (
+                <FormTextField
+                  key={name}
+                  control={control}
+                  name={name}
+                  label={t(`feedback.${name}`)}
+                  inputMode="numeric"
+                  fillsRow
+                />
+              ))}
+            </Row>
+            <RowGroup>
+              <ListRow
+                icon="thermometer-outline"
+                title={t('readings.title')}
+                subtitle={readingCount > 0 ? t('readings.count', { count: readingCount }) : t('readings.hint')}
+                onPress={() => navigation.navigate('SessionReadings', { sessionId })}
+              />
+            </RowGroup>
+          </Section>
+          <Controller
+            control={control}
+            name="tireSetId"
+            render={({ field }) => (
+              <TireSetPicker vehicleId={vehicle.id} value={field.value ?? null} onChange={field.onChange} />
+            )}
+          />
+        </BelowFold>
       </ScrollContent>
       <ActionBar>
         <Row>

@@ -2,12 +2,13 @@ import type { Setup } from '@crossweight/core/records/setup';
 import type { SetupPatch } from '@crossweight/core/setups/patch';
 import { getSessionName } from '@crossweight/core/weekends/sessionLabels';
 import { useTranslation } from 'react-i18next';
-import { saveSessionSetup, saveSetupForNextSession } from '../../db/sessions/sessionSetupWrites';
+import { saveSessionSetup, saveSetupForNextSession, saveSetupUnlessRun } from '../../db/sessions/sessionSetupWrites';
 import type { SessionDetail } from '../../db/sessions/sessionTimeline';
 import { getSetupDraftKey, removeSavedDraftValues } from '../../db/setups/sheetDrafts';
 import { useDatabase } from '../../hooks/useDatabase';
 import { askChoice } from '../../stores/dialogStore';
 import { showSnackbar } from '../../stores/snackbarStore';
+import { BelowFold } from '../common/BelowFold';
 import { SheetEditor } from '../sheet/SheetEditor';
 import { SheetSaveButton } from '../sheet/SheetSaveButton';
 import { type SheetEditorHandle, useSheetEditor, useSheetState } from '../sheet/useSheetEditor';
@@ -22,7 +23,7 @@ interface SessionSetupProps {
 export function SessionSetup({ detail, setup, onOpenSession }: SessionSetupProps) {
   const { t } = useTranslation(['session', 'common']);
   const database = useDatabase();
-  const { session, hasRun, previousValues } = detail.entry;
+  const { session, previousValues } = detail.entry;
   const draftKey = getSetupDraftKey(setup.id);
   const editor = useSheetEditor({
     vehicle: detail.vehicle,
@@ -43,34 +44,45 @@ export function SessionSetup({ detail, setup, onOpenSession }: SessionSetupProps
     });
   }
 
+  async function saveForNextSession(patch: SetupPatch): Promise<void> {
+    const nextSessionId = await database.runTransaction(async (transaction) => {
+      await removeSavedDraftValues(transaction, draftKey, patch);
+      return saveSetupForNextSession(transaction, session.weekendId, patch);
+    });
+    onOpenSession(nextSessionId);
+  }
+
   async function savePatch(patch: SetupPatch): Promise<boolean> {
-    const target = hasRun ? await askSaveTarget() : 'thisSession';
-    if (target === 'thisSession') {
-      await database.runTransaction((transaction) => saveSessionSetup(transaction, session.id, patch));
+    if (await database.runTransaction((transaction) => saveSetupUnlessRun(transaction, session.id, patch))) {
       showSnackbar(t('common:saved'));
-      editor.showView('changed');
-    } else if (target === 'nextSession') {
-      const nextSessionId = await database.runTransaction(async (transaction) => {
-        await removeSavedDraftValues(transaction, draftKey, patch);
-        return saveSetupForNextSession(transaction, session.weekendId, patch);
-      });
-      showSnackbar(t('alreadyRun.savedForNext'));
-      onOpenSession(nextSessionId);
+      return true;
     }
-    return target !== null;
+
+    const target = await askSaveTarget();
+    if (target === null) return false;
+    if (target === 'nextSession') await saveForNextSession(patch);
+    else await database.runTransaction((transaction) => saveSessionSetup(transaction, session.id, patch));
+    showSnackbar(t(target === 'nextSession' ? 'alreadyRun.savedForNext' : 'common:saved'));
+    return true;
   }
 
   return (
     <SheetEditor
       editor={editor}
       changedContent={<AdjustmentList detail={detail} />}
-      trailingContent={<PinnedViewAdjustments editor={editor} detail={detail} />}
+      trailingContent={<TrailingAdjustments editor={editor} detail={detail} />}
       footer={<SheetSaveButton editor={editor} onSave={savePatch} />}
     />
   );
 }
 
-function PinnedViewAdjustments({ editor, detail }: { editor: SheetEditorHandle; detail: SessionDetail }) {
-  const isPinnedView = useSheetState(editor, (state) => state.view === 'pinned');
-  return isPinnedView && detail.entry.changes.length > 0 ? <AdjustmentList detail={detail} /> : null;
+/** The Changed view leads with the list; every other view ends with it. */
+function TrailingAdjustments({ editor, detail }: { editor: SheetEditorHandle; detail: SessionDetail }) {
+  const isChangedView = useSheetState(editor, (state) => state.view === 'changed');
+  if (isChangedView || detail.entry.changes.length === 0) return null;
+  return (
+    <BelowFold>
+      <AdjustmentList detail={detail} />
+    </BelowFold>
+  );
 }

@@ -5,6 +5,7 @@ import { filterSections } from '@crossweight/core/templates/fieldSearch';
 import type { ClassTemplate, FieldSection, TemplateField } from '@crossweight/core/templates/types';
 import { useTranslation } from 'react-i18next';
 import { useUnitPreferences } from '../../hooks/useUnitPreferences';
+import { BelowFold } from '../common/BelowFold';
 import { MessageView } from '../common/MessageView';
 import { Section } from '../common/Section';
 import { Column } from '../common/Stack';
@@ -40,17 +41,19 @@ export function ReadOnlySheet({ template, values }: { template: ClassTemplate; v
     />
   );
 
+  const [firstGroup, ...otherGroups] = template.groups.flatMap((group) => {
+    const sections = filterSections([group], filledKeys);
+    if (sections.length === 0) return [];
+    return (
+      <Section key={group.label} title={group.label}>
+        <SectionColumns sections={sections} renderSection={renderSection} />
+      </Section>
+    );
+  });
   return (
     <Column gap="md">
-      {template.groups.map((group) => {
-        const sections = filterSections([group], filledKeys);
-        if (sections.length === 0) return null;
-        return (
-          <Section key={group.label} title={group.label}>
-            <SectionColumns sections={sections} renderSection={renderSection} />
-          </Section>
-        );
-      })}
+      {firstGroup}
+      <BelowFold>{otherGroups}</BelowFold>
       {legacyFields.length > 0 && <LegacyPanel fields={legacyFields} values={values} />}
     </Column>
   );

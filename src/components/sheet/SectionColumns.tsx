@@ -2,7 +2,9 @@ import type { FieldSection } from '@crossweight/core/templates/types';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme/tokens';
+import { BelowFold } from '../common/BelowFold';
 
+const FIRST_SCREEN_SECTION_COUNT = 4;
 const MIN_COLUMN_WIDTH = 330;
 const MAX_COLUMN_COUNT = 3;
 
@@ -42,7 +44,8 @@ export function SectionColumns({ sections, renderSection }: SectionColumnsProps)
     <View style={styles.columns} onLayout={(event) => handleWidthChange(event.nativeEvent.layout.width)}>
       {distributeSections(sections, columnCount).map((column, index) => (
         <View key={index} style={styles.column}>
-          {column.map(renderSection)}
+          {column.slice(0, FIRST_SCREEN_SECTION_COUNT).map(renderSection)}
+          <BelowFold key={column[0]?.label}>{column.slice(FIRST_SCREEN_SECTION_COUNT).map(renderSection)}</BelowFold>
         </View>
       ))}
     </View>

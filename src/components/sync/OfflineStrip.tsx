@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-/** Shows the one thing about sync that the racer should know now, or nothing. */
+/** Shows the highest-priority sync status, or nothing. */
 export function OfflineStrip() {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();

@@ -1,16 +1,15 @@
 import { formatLapTime } from '@crossweight/core/laps/formatLapTime';
 import { appendLapDraft, isSavedDraft, parseLapDrafts, type LapDraft } from '@crossweight/core/laps/lapDrafts';
 import type { Lap } from '@crossweight/core/records/lapSet';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { askChoice } from '../../stores/dialogStore';
 import { ActionBar } from '../common/ActionBar';
 import { ListContent } from '../common/ListContent';
+import type { ListHandle } from '../common/listContentProps';
 import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
-import { KeyboardScrollView } from '../common/ScrollContent';
 import { Column, Row } from '../common/Stack';
 import { LapDraftHeadings, LapDraftRow } from './LapDraftRow';
 
@@ -24,7 +23,7 @@ interface LapDraftListProps {
 /** Editable lap rows, with the buttons to add one and to save them. */
 export function LapDraftList({ drafts, header, onChange, onSave }: LapDraftListProps) {
   const { t } = useTranslation('timing');
-  const listRef = useRef<FlashListRef<LapDraft>>(null);
+  const listRef = useRef<ListHandle>(null);
   const [focusIndex, setFocusIndex] = useState(drafts.length === 1 && !drafts[0]?.timeText ? 0 : null);
   const [showsErrors, setShowsErrors] = useState(false);
   const errors = showsErrors ? parseLapDrafts(drafts).errors : null;
@@ -32,7 +31,7 @@ export function LapDraftList({ drafts, header, onChange, onSave }: LapDraftListP
   const doubtfulDrafts = drafts.filter((draft) => draft.doubt);
 
   function scrollToRow(index: number) {
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    listRef.current?.scrollToIndex(index);
   }
 
   useEffect(() => {
@@ -73,9 +72,9 @@ export function LapDraftList({ drafts, header, onChange, onSave }: LapDraftListP
         ref={listRef}
         data={drafts}
         keyExtractor={(draft) => String(draft.id)}
-        renderScrollComponent={KeyboardScrollView}
-        ItemSeparatorComponent={null}
-        ListHeaderComponent={
+        hasInputs
+        isGapless
+        header={
           <Column gap="md">
             {header}
             {doubtfulDrafts.length > 0 && (

@@ -6,7 +6,6 @@ import { ListContent } from '../common/ListContent';
 import { ListRow } from '../common/ListRow';
 import { MessageView } from '../common/MessageView';
 import { Divider } from '../common/Panel';
-import { KeyboardScrollView } from '../common/ScrollContent';
 import { SearchField } from '../common/SearchField';
 
 const MIN_SEARCHABLE_COUNT = 9;
@@ -44,11 +43,14 @@ export function ReviewOptionList({ question, hint, options, onSelect }: OptionLi
       <ListContent
         key={searchText}
         data={matches}
-        renderScrollComponent={KeyboardScrollView}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<MessageView icon="search" title={t('review.noMatch')} message={t('review.noMatchHint')} />}
-        renderItem={({ item }) => (
-          <ListRow title={item.title} subtitle={item.subtitle} onPress={() => onSelect(item.index)} />
+        hasInputs
+        isGapless
+        emptyView={<MessageView icon="search" title={t('review.noMatch')} message={t('review.noMatchHint')} />}
+        renderItem={({ item, index }) => (
+          <>
+            {index > 0 && <Divider />}
+            <ListRow title={item.title} subtitle={item.subtitle} onPress={() => onSelect(item.index)} />
+          </>
         )}
       />
     </>

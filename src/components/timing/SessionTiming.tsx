@@ -119,8 +119,8 @@ function TimingContent({
       key={laps.length}
       data={laps}
       tabIndex={0}
-      ItemSeparatorComponent={null}
-      ListHeaderComponent={
+      isGapless
+      header={
         <Column gap="md" style={styles.header}>
           {summary}
           <LapStatisticsPanel laps={laps} statistics={statistics} />

@@ -7,20 +7,38 @@ import type { Transaction } from '../database';
 import { listRecords } from '../records';
 import { requireFound } from '../requireFound';
 import { updateSetup } from '../setups/baseSetups';
-import { loadSessionDetail, loadSessionTimeline } from './sessionTimeline';
+import { loadSessionDetail, loadSessionTimeline, type SessionDetail } from './sessionTimeline';
 import { addSession } from './sessionWrites';
 
-/** Saves the touched fields to a session's setup, and on into the later sessions that have not run. */
-export async function saveSessionSetup(transaction: Transaction, sessionId: string, patch: SetupPatch): Promise<void> {
-  const { entries, entry, entryIndex } = requireFound(
-    await loadSessionDetail(transaction, sessionId),
-    'session',
-    sessionId,
-  );
+async function savePropagatedPatch(
+  transaction: Transaction,
+  { entries, entry, entryIndex }: SessionDetail,
+  patch: SetupPatch,
+): Promise<void> {
   const editedSetup = requireFound(entry.setup, 'setup', entry.session.setupId);
   for (const update of propagatePatch(editedSetup, patch, entries.slice(entryIndex + 1))) {
     await updateSetup(transaction, update.setup.id, update.patch);
   }
+}
+
+/** Saves the touched fields to a session's setup, and on into the later sessions that have not run. */
+export async function saveSessionSetup(transaction: Transaction, sessionId: string, patch: SetupPatch): Promise<void> {
+  await savePropagatedPatch(
+    transaction,
+    requireFound(await loadSessionDetail(transaction, sessionId), 'session', sessionId),
+    patch,
+  );
+}
+
+/** Like `saveSessionSetup`, but returns `false` and saves nothing if the session has run. */
+export async function saveSetupUnlessRun(
+  transaction: Transaction,
+  sessionId: string,
+  patch: SetupPatch,
+): Promise<boolean> {
+  const detail = requireFound(await loadSessionDetail(transaction, sessionId), 'session', sessionId);
+  if (!detail.entry.hasRun) await savePropagatedPatch(transaction, detail, patch);
+  return !detail.entry.hasRun;
 }
 
 /** Saves `patch` to the weekend's upcoming session, adding one if every session has run. Returns that session's id. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PreferencesPanel } from '../../components/account/PreferencesPanel';
 import { SignInSection } from '../../components/account/SignInSection';
+import { BelowFold } from '../../components/common/BelowFold';
 import { ListRow, RowGroup } from '../../components/common/ListRow';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -44,7 +45,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
             />
           </RowGroup>
         </Section>
-        <SignInSection user={user} />
+        <BelowFold>
+          <SignInSection user={user} />
+        </BelowFold>
       </ScrollContent>
     </ScreenLayout>
   );

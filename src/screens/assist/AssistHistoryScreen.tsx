@@ -25,7 +25,7 @@ export function AssistHistoryScreen({ route }: ScreenProps<'AssistHistory'>) {
             keyExtractor={({ request }) => request.id}
             renderItem={({ item }) => <RequestRow entry={item} />}
             onEndReached={() => setLimit(history.length + PAGE_SIZE)}
-            ListEmptyComponent={
+            emptyView={
               <MessageView icon="time-outline" title={t('history.empty.title')} message={t('history.empty.message')} />
             }
           />

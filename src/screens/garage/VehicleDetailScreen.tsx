@@ -3,6 +3,7 @@ import { getClassName } from '@crossweight/core/templates/catalog';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/common/ActionBar';
 import { AppText } from '../../components/common/AppText';
+import { BelowFold } from '../../components/common/BelowFold';
 import { Notice } from '../../components/common/Notice';
 import { PillButton } from '../../components/common/PillButton';
 import { QueryView } from '../../components/common/QueryView';
@@ -91,7 +92,9 @@ export function VehicleDetailScreen({ route, navigation }: ScreenProps<'VehicleD
               {vehicle.notes !== '' && <AppText color="muted">{vehicle.notes}</AppText>}
               <BaseSetupsSection vehicleId={vehicleId} baseSetups={baseSetups} />
               <VehiclePartsSection vehicleId={vehicleId} />
-              <RecentSessionsSection sessions={recentSessions} />
+              <BelowFold>
+                <RecentSessionsSection sessions={recentSessions} />
+              </BelowFold>
             </ScrollContent>
             {vehicle.archivedAt === null && (
               <ActionBar>

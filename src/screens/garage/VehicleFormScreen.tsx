@@ -10,7 +10,7 @@ export function VehicleFormScreen({ route, navigation }: ScreenProps<'VehicleFor
   const { t } = useTranslation('garage');
   const { vehicleId, afterSave } = route.params ?? {};
 
-  function leaveForm(savedVehicleId: string) {
+  function closeForm(savedVehicleId: string) {
     if (vehicleId || afterSave === 'back') navigation.goBack();
     else navigation.replace('VehicleDetail', { vehicleId: savedVehicleId });
   }
@@ -18,9 +18,9 @@ export function VehicleFormScreen({ route, navigation }: ScreenProps<'VehicleFor
   return (
     <ScreenLayout title={t(vehicleId ? 'form.editTitle' : 'form.newTitle')}>
       {vehicleId ? (
-        <StoredVehicleForm vehicleId={vehicleId} onSaved={leaveForm} />
+        <StoredVehicleForm vehicleId={vehicleId} onSaved={closeForm} />
       ) : (
-        <VehicleForm vehicle={null} onSaved={leaveForm} />
+        <VehicleForm vehicle={null} onSaved={closeForm} />
       )}
     </ScreenLayout>
   );

@@ -53,13 +53,13 @@ export function FieldHistoryScreen({ route }: ScreenProps<'FieldHistory'>) {
         data={entries}
         keyExtractor={(entry) => entry.session.id}
         renderItem={({ item }) => <HistoryRow entry={item} template={template} field={field} today={today} />}
-        ListHeaderComponent={
+        header={
           <Column gap="md" style={styles.header}>
             <FieldHistoryChart field={field} entries={entries.slice(0, CHART_SESSION_COUNT).reverse()} today={today} />
             <SectionLabel title={t('history.sessions')} />
           </Column>
         }
-        ListFooterComponent={moreButton || null}
+        footer={moreButton || null}
       />
     );
   }

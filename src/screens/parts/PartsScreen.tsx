@@ -60,7 +60,7 @@ export function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
               <PartCard summary={item} location={item.vehicleName ?? t('spare')} today={today} />
             )}
             onEndReached={() => hasMore && setLimit(items.length + PAGE_SIZE)}
-            ListEmptyComponent={emptyMessage}
+            emptyView={emptyMessage}
             hasFloatingButton
           />
         )}

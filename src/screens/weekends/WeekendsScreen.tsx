@@ -63,7 +63,6 @@ export function WeekendsScreen({ navigation }: ScreenProps<'Weekends'>) {
                 keyExtractor={(weekend) => weekend.id}
                 renderItem={({ item }) => <WeekendCard weekend={item} today={today} />}
                 onEndReached={() => weekends.length === rowLimit && setRowLimit(2 * rowLimit)}
-                onEndReachedThreshold={1}
                 onRefresh={refresh}
                 hasFloatingButton
               />

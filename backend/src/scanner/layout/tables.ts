@@ -34,7 +34,7 @@ function findHeaderLines({ leading, body }: Block, columns: readonly Column[]): 
 }
 
 /** Text between two adjacent rows, such as a wrapped name or a sidebar, is not a row: it joins the nearer one. */
-function absorbInterleavedLines(body: readonly Line[]): Line[] {
+function mergeInterleavedLines(body: readonly Line[]): Line[] {
   const dataLines = body.filter((line) => line.some(hasTime));
   const maxDistance = measureRowPitch(dataLines) * 0.55;
   function findRow(line: Line): Line {
@@ -47,7 +47,7 @@ function absorbInterleavedLines(body: readonly Line[]): Line[] {
 }
 
 function buildTable(block: Block): Table {
-  const body = absorbInterleavedLines(block.body);
+  const body = mergeInterleavedLines(block.body);
   const dataLines = body.filter((line) => line.some(hasTime));
   const headerLines = findHeaderLines(block, findColumns(dataLines));
   const header = headerLines.flat();

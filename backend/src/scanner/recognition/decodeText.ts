@@ -42,15 +42,15 @@ export function createAlphabet(dictionary: readonly string[]): Alphabet {
 
 function findBestCharacter(probabilities: Float32Array, offset: number, { classesByCharacter }: Alphabet) {
   let best = { character: '', probability: 0 };
-  function considerCharacter(character: string, weight: number) {
+  function scoreCharacter(character: string, weight: number) {
     let probability = 0;
     for (const index of classesByCharacter.get(character) ?? [])
       probability += weight * (probabilities[offset + index] ?? 0);
     if (probability > best.probability) best = { character, probability };
   }
-  for (const character of classesByCharacter.keys()) considerCharacter(character, 1);
+  for (const character of classesByCharacter.keys()) scoreCharacter(character, 1);
   if (best.character === '') {
-    for (const [separator, weight] of Object.entries(SEPARATOR_WEIGHTS)) considerCharacter(separator, weight);
+    for (const [separator, weight] of Object.entries(SEPARATOR_WEIGHTS)) scoreCharacter(separator, weight);
   }
   return best;
 }

@@ -105,7 +105,7 @@ function isTouching(first: Box, second: Box): boolean {
 }
 
 /** Turns the detector's loose boxes, which may hold two cells or half of one, into one tight box per word. */
-export function tightenBoxes(page: Page, boxes: readonly Box[]): Box[] {
+export function shrinkBoxesToInk(page: Page, boxes: readonly Box[]): Box[] {
   let tightBoxes: Box[] = [];
   for (const inkBox of boxes.flatMap((box) => findInkBoxes(page, createSearchBox(box, boxes)))) {
     const touching = tightBoxes.filter((other) => isTouching(inkBox, other));

@@ -4,7 +4,7 @@ import { composeTransforms, createScaling } from '../image/homography';
 import type { Page } from '../image/page';
 import { getHeight, getWidth, type Box } from '../layout/box';
 import type { Word } from '../layout/words';
-import { tightenBoxes } from './inkBoxes';
+import { shrinkBoxesToInk } from './inkBoxes';
 import { locateText } from './locateText';
 import type { Models } from './models';
 import { recognizeBoxes } from './recognizeText';
@@ -43,7 +43,7 @@ async function orientPage(page: Page, boxes: Box[], models: Models): Promise<{ p
 
 export async function readWords(image: GrayImage, models: Models): Promise<{ page: Page; words: Word[] }> {
   const located = await locateText(image, models);
-  const { page, boxes } = await orientPage(located.page, tightenBoxes(located.page, located.boxes), models);
+  const { page, boxes } = await orientPage(located.page, shrinkBoxesToInk(located.page, located.boxes), models);
   const words = await recognizeBoxes(page, boxes, models);
   return { page, words: words.filter(isText) };
 }

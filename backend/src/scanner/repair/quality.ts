@@ -21,6 +21,6 @@ export function assessQuality(grid: Grid, words: readonly Recognition[]): ScanRe
   const isPoorQuality =
     isExcessive(times.filter((cell) => cell.doubt).length, times.length) ||
     isExcessive(words.filter((word) => word.confidence < MIN_LEGIBLE_CONFIDENCE).length, words.length);
-  const doubtTime = (cell: Cell): Cell => (isTimeLike(cell) ? { doubt: 'low_confidence', ...cell } : cell);
-  return { grid: isPoorQuality ? grid.map((row) => row.map(doubtTime)) : grid, isPoorQuality };
+  const markTimeDoubtful = (cell: Cell): Cell => (isTimeLike(cell) ? { doubt: 'low_confidence', ...cell } : cell);
+  return { grid: isPoorQuality ? grid.map((row) => row.map(markTimeDoubtful)) : grid, isPoorQuality };
 }

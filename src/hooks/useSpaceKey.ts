@@ -1,4 +1,4 @@
 /** A phone activates every role from a hardware keyboard by itself. */
-export function getSpaceKeyProps(_onActivate: () => void): object {
+export function useSpaceKey(_onActivate: () => void): object {
   return {};
 }
