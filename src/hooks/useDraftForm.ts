@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isDeepEqual from 'fast-deep-equal/es6';
 import { useEffect, useRef, useState } from 'react';
-import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
+import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Transaction } from '../db/database';
 import { deleteDraft, loadDraft, saveDraft } from '../db/drafts';
@@ -24,13 +24,6 @@ function listDifferingNames<Values extends FieldValues>(values: Values, baseline
 
 function pickFields<Values extends FieldValues>(values: Values, names: string[]): Partial<Values> {
   return Object.fromEntries(names.map((name) => [name, values[name]])) as Partial<Values>;
-}
-
-function setFields<Values extends FieldValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
-  fields: Partial<Values>,
-): void {
-  for (const [name, value] of Object.entries(fields)) form.setValue(name as Path<Values>, value);
 }
 
 /**
@@ -66,7 +59,8 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   useEffect(() => {
     void loadDraft(database, draftKey).then((draft) => {
       if (!draft) return;
-      setFields(form, draft as Partial<Input>);
+      // One update: field by field, the subscription below would store a partial draft in between.
+      form.setValues(draft as Partial<Input>);
       setIsDraftRestored(true);
     });
     return form.subscribe({
@@ -104,7 +98,7 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   }
 
   function discardDraft() {
-    setFields(form, pickFields(baselineRef.current, listDifferingNames(form.getValues(), baselineRef.current)));
+    form.setValues(pickFields(baselineRef.current, listDifferingNames(form.getValues(), baselineRef.current)));
     form.clearErrors();
     setIsDraftRestored(false);
   }
