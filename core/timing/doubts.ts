@@ -4,6 +4,8 @@ import type { DoubtCode, RunLap } from './reading';
 const SHORT_LAP_RATIO = 0.85;
 const LONG_LAP_RATIO = 5;
 const CLUSTER_RATIO = 1.1;
+/** Repeated times below this are a logger's sample intervals. */
+const MIN_RACING_PACE_MS = 1_000;
 /** A typical lap outside this range suggests the wrong column or unit. */
 const PLAUSIBLE_MEDIAN_MS = { min: 4_000, max: 30 * 60_000 };
 
@@ -25,6 +27,7 @@ export function markImplausibleLaps(laps: readonly RunLap[]): RunLap[] {
 
   function findDoubt(lap: RunLap): DoubtCode | undefined {
     if (lap.timeMs < paceMs * SHORT_LAP_RATIO) return 'short_lap';
+    if (paceMs < MIN_RACING_PACE_MS) return 'unsure_column';
     if (medianMs < PLAUSIBLE_MEDIAN_MS.min || medianMs > PLAUSIBLE_MEDIAN_MS.max) return 'unsure_column';
     return lap.doubt ?? (lap.timeMs > medianMs * LONG_LAP_RATIO ? 'long_lap' : undefined);
   }
