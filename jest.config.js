@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_ONLY_PACKAGES = [
   '@exodus',
   'uuid',
@@ -46,5 +48,7 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one of two cores idle. More than four workers would exhaust PostgreSQL's default connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [nodeProject, definePhoneProject('ios'), definePhoneProject('android')],
 };
